@@ -1,0 +1,2 @@
+export * from './frame-analyzer.ts';
+export * from './types.ts';

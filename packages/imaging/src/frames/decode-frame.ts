@@ -1,0 +1,26 @@
+import { MAX_IMAGE_PIXELS } from '@nightdome/contracts';
+import sharp from 'sharp';
+import type { Frame } from './frame.ts';
+
+// Frames are decoded once and processed in parallel by worker threads, not by libvips.
+sharp.cache(false);
+sharp.concurrency(1);
+
+/**
+ * Decodes an image at its full bit depth, in stored orientation and without its ICC profile.
+ * Rejects when the data is truncated or corrupt.
+ */
+export async function decodeFrame(input: Buffer | string): Promise<Frame> {
+  const image = sharp(input, { limitInputPixels: MAX_IMAGE_PIXELS, ignoreIcc: true });
+  const { depth, channels } = await image.metadata();
+  const isDeep = depth === 'ushort';
+  const channelCount = channels < 3 ? 1 : 3;
+  const [greySpace, colorSpace] = isDeep ? ['grey16', 'rgb16'] : ['b-w', 'srgb'];
+  const { data, info } = await image
+    .removeAlpha()
+    .toColourspace(channelCount === 1 ? greySpace : colorSpace)
+    .raw({ depth: isDeep ? 'ushort' : 'uchar' })
+    .toBuffer({ resolveWithObject: true });
+  const pixels = isDeep ? new Uint16Array(data.buffer, data.byteOffset, data.length / 2) : data;
+  return { width: info.width, height: info.height, channelCount, pixels };
+}

@@ -1,0 +1,3 @@
+export * from './decode-frame.ts';
+export * from './encode-frame.ts';
+export * from './frame.ts';
