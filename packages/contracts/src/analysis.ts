@@ -34,6 +34,31 @@ export const calibrationSchema = z.object({
 });
 export type Calibration = z.infer<typeof calibrationSchema>;
 
+/**
+ * What the stars reveal about a camera's setup. The first three mean that the stars fit a level
+ * camera only after that correction; `cameraMoved` lasts for a day after the lens was solved anew.
+ */
+export const calibrationDiagnosisSchema = z.discriminatedUnion('code', [
+  z.object({ code: z.literal('longitudeFlipped') }),
+  z.object({ code: z.literal('latitudeFlipped') }),
+  z.object({
+    code: z.literal('clockOffset'),
+    /** Positive when the frames' times are later than the true time. */
+    offsetHours: z.int().min(-12).max(12),
+  }),
+  z.object({ code: z.literal('cameraMoved'), movedAt: timestampSchema, shiftDeg: z.number() }),
+]);
+export type CalibrationDiagnosis = z.infer<typeof calibrationDiagnosisSchema>;
+
+/** `waiting` precedes the first clear calibrated frame; an `active` flat corrects measurements. */
+export const flatFieldStatusSchema = z.object({
+  state: z.enum(['waiting', 'learning', 'active']),
+  progressPct: percentSchema,
+  /** Light lost at 70° from the optical axis; null until the flat is active. */
+  edgeFalloffPct: z.number().nullable(),
+});
+export type FlatFieldStatus = z.infer<typeof flatFieldStatusSchema>;
+
 export const CLOUD_GRID_SIZE = 32;
 
 /**
@@ -60,10 +85,21 @@ export type SkyMeasurements = z.infer<typeof skyMeasurementsSchema>;
 export const frameReportSchema = z.object({
   measurements: skyMeasurementsSchema,
   cloudGrid: cloudGridSchema.nullable(),
-  /** The last good calibration, which may come from an earlier frame. */
+  /** The last good calibration, possibly of an earlier frame; null if the stars contradict it. */
   calibration: calibrationSchema.nullable(),
+  diagnosis: calibrationDiagnosisSchema.nullable(),
+  flatField: flatFieldStatusSchema,
 });
 export type FrameReport = z.infer<typeof frameReportSchema>;
+
+/** The report of a camera about which nothing is known. */
+export const EMPTY_FRAME_REPORT: FrameReport = {
+  measurements: { starCount: null, starFwhmPx: null, cloudPct: null, skyBrightness: null },
+  cloudGrid: null,
+  calibration: null,
+  diagnosis: null,
+  flatField: { state: 'waiting', progressPct: 0, edgeFalloffPct: null },
+};
 
 /** Values from sensors beside the camera, sent with a frame. */
 export const sensorValuesSchema = z.object({

@@ -1,3 +1,4 @@
+import { EMPTY_FRAME_REPORT } from '@nightdome/contracts';
 import type { FrameAnalysis, FrameDetection, FrameInput } from './types.ts';
 
 /** Plain data and typed arrays that `v8.serialize` can store. */
@@ -14,12 +15,7 @@ export class FrameAnalyzer {
   }
 
   async analyzeFrame(_input: FrameInput): Promise<FrameAnalysis> {
-    const measurements = { starCount: null, starFwhmPx: null, cloudPct: null, skyBrightness: null };
-    return {
-      report: { measurements, cloudGrid: null, calibration: null },
-      stars: [],
-      detections: [],
-    };
+    return { report: EMPTY_FRAME_REPORT, stars: [], detections: [] };
   }
 
   /** Finalizes the detections that were waiting for a following frame. */

@@ -1,0 +1,36 @@
+import type { HorizontalDirection, LensModel, PixelPoint } from '@nightdome/contracts';
+import type { BackgroundMap } from '../luminance/background-map.ts';
+import type { LuminancePlane } from '../luminance/luminance-plane.ts';
+import type { SkyMask } from '../sky-mask/sky-mask.ts';
+import type { DetectedStar, FrameInput } from './types.ts';
+
+export interface BodyPosition extends HorizontalDirection {
+  /** Full-frame position; null without a lens or below the horizon. */
+  pixel: PixelPoint | null;
+}
+
+/** What calibration and measurement know about a frame, as input to the event detectors. */
+export interface FrameContext {
+  input: FrameInput;
+  /** Of `input.frame`, with known hot pixels repaired. Never reused, so it may be retained. */
+  plane: LuminancePlane;
+  background: BackgroundMap;
+  skyMask: SkyMask;
+  /** Brightest first; empty unless `isDark`. */
+  stars: DetectedStar[];
+  /** The Sun is below civil twilight or, without site and time, the frame looks like night. */
+  isDark: boolean;
+  /** The calibrated lens; null when there is none or the frame's stars contradict it. */
+  lens: LensModel | null;
+  /** `lens`, or else an equidistant lens around the sky mask, whose azimuths mean nothing. */
+  approximateLens: LensModel;
+  /**
+   * magnitude = `zeroPointMag` − 2.5 log₁₀(flux), where flux is the sum of plane values above the
+   * background times `binFactor`². Null without identified stars.
+   */
+  zeroPointMag: number | null;
+  cloudPct: number | null;
+  /** Null without site and time. */
+  sun: BodyPosition | null;
+  moon: (BodyPosition & { illuminatedFraction: number }) | null;
+}
