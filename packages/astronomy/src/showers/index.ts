@@ -1,1 +1,2 @@
-export {};
+export * from './find-meteor-shower.ts';
+export * from './shower-catalog.ts';
