@@ -1,0 +1,150 @@
+CREATE TABLE `jobs` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`type` text NOT NULL,
+	`payload` text NOT NULL,
+	`queue_key` text NOT NULL,
+	`deduplication_key` text,
+	`priority` integer NOT NULL,
+	`run_at_ms` integer NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `jobs_deduplicationKey_unique` ON `jobs` (`deduplication_key`);--> statement-breakpoint
+CREATE INDEX `jobs_by_order` ON `jobs` (`priority`,`id`,`run_at_ms`,`queue_key`);--> statement-breakpoint
+CREATE INDEX `jobs_by_queue` ON `jobs` (`queue_key`);--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`last_used_at_ms` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_by_user` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`email_hash` text NOT NULL,
+	`code_hash` text NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`failed_attempt_count` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sign_in_codes_by_email` ON `sign_in_codes` (`email_hash`);--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`display_name` text NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`red_light` integer DEFAULT false NOT NULL,
+	`units` text DEFAULT 'metric' NOT NULL,
+	`push_token` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE TABLE `cameras` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`elevation_m` real NOT NULL,
+	`time_zone` text NOT NULL,
+	`device_id` text,
+	`device_token_hash` text,
+	`base_url` text,
+	`api_user` text,
+	`encrypted_api_key` text,
+	`image_url` text,
+	`certificate_fingerprint` text,
+	`azimuth_offset_deg` real,
+	`last_seen_at_ms` integer,
+	`clock_offset_ms` real,
+	`shared` integer DEFAULT false NOT NULL,
+	`public_page` integer DEFAULT false NOT NULL,
+	`in_network` integer DEFAULT false NOT NULL,
+	`slug` text,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `cameras_deviceTokenHash_unique` ON `cameras` (`device_token_hash`);--> statement-breakpoint
+CREATE UNIQUE INDEX `cameras_slug_unique` ON `cameras` (`slug`);--> statement-breakpoint
+CREATE INDEX `cameras_by_owner` ON `cameras` (`owner_id`);--> statement-breakpoint
+CREATE TABLE `events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`camera_id` text NOT NULL,
+	`night_id` text NOT NULL,
+	`type` text NOT NULL,
+	`object_name` text,
+	`confidence` real NOT NULL,
+	`at_ms` integer NOT NULL,
+	`start_at_ms` integer NOT NULL,
+	`end_at_ms` integer NOT NULL,
+	`frame_taken_at_ms` integer NOT NULL,
+	`crop_key` text NOT NULL,
+	`crop_box` text NOT NULL,
+	`start_px` text,
+	`end_px` text,
+	`track` text NOT NULL,
+	`magnitude` real,
+	`shower_name` text,
+	`fireball_id` text,
+	`is_dismissed` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`night_id`) REFERENCES `nights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `events_by_camera` ON `events` (`camera_id`,`at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `events_by_night` ON `events` (`night_id`,`is_dismissed`,`type`);--> statement-breakpoint
+CREATE INDEX `events_by_type` ON `events` (`type`,`start_at_ms`);--> statement-breakpoint
+CREATE INDEX `events_by_fireball` ON `events` (`fireball_id`);--> statement-breakpoint
+CREATE TABLE `images` (
+	`id` text PRIMARY KEY NOT NULL,
+	`camera_id` text NOT NULL,
+	`night_id` text NOT NULL,
+	`night_date` text NOT NULL,
+	`state` text NOT NULL,
+	`skip_reason` text,
+	`sender_key` text,
+	`content_hash` text NOT NULL,
+	`taken_at_ms` integer NOT NULL,
+	`time_source` text NOT NULL,
+	`window_start_ms` integer NOT NULL,
+	`window_end_ms` integer NOT NULL,
+	`exposure_ms` real,
+	`gain` real,
+	`is_night` integer NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`file_extension` text NOT NULL,
+	`is_displayable` integer NOT NULL,
+	`received_at_ms` integer NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`night_id`) REFERENCES `nights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `images_by_camera` ON `images` (`camera_id`,`state`,`taken_at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `images_by_night` ON `images` (`night_id`,`taken_at_ms`);--> statement-breakpoint
+CREATE INDEX `images_by_content` ON `images` (`camera_id`,`content_hash`);--> statement-breakpoint
+CREATE TABLE `nights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`camera_id` text NOT NULL,
+	`date` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `nights_by_date` ON `nights` (`camera_id`,`date`);--> statement-breakpoint
+CREATE TABLE `image_sources` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`next_poll_at_ms` integer NOT NULL,
+	`etag` text,
+	`last_modified` text,
+	`content_hash` text,
+	`image_id` text,
+	`published_at_ms` integer,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`error_code` text,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
