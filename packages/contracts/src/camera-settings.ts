@@ -18,7 +18,7 @@ function createRangeSchema(name: CaptureSettingName): z.ZodNumber {
 export const settingValuesSchema = z.object({
   /** Upper limit for the exposure of one subframe. */
   maxExposureMs: createRangeSchema('maxExposureMs').int(),
-  /** Upper limit for the linear gain, which rises above 1 only at night. */
+  /** Upper limit for the linear gain, which rises only once the exposure is at its limit. */
   gain: createRangeSchema('gain'),
   dayNightThresholdLux: createRangeSchema('dayNightThresholdLux'),
   ...detectionTogglesSchema.shape,

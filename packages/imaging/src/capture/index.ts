@@ -1,1 +1,2 @@
-export {};
+export * from './subframe-stacker.ts';
+export * from './yuv-image.ts';
