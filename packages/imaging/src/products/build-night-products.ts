@@ -1,0 +1,161 @@
+import { mkdirSync, rmSync } from 'node:fs';
+import type { TimeInterval } from '@nightdome/astronomy';
+import type { TimelapseFailure, TrailExclusionReason } from '@nightdome/contracts';
+import { sort } from 'd3-array';
+import writeFileAtomic from 'write-file-atomic';
+import { createFramePipeline, encodeJpeg } from '../frames/encode-frame.ts';
+import type { Frame } from '../frames/frame.ts';
+import {
+  getCommonestSize,
+  readFrameRecords,
+  readKeogramColumns,
+  type FrameRecord,
+} from './frame-log.ts';
+import { getFrameSpans } from './frame-timeline.ts';
+import { composeKeogram, encodeKeogram, encodeKeogramThumbnail } from './keogram.ts';
+import { addFrameFiles, loadDisplayFrame, type SkippedFrame } from './load-product-frames.ts';
+import type { ProductFrameFile, ProductWorkspace } from './product-frame.ts';
+import { getFramesPerSecond, Timelapse } from './timelapse.ts';
+import { composeStarTrails } from './trail-layers.ts';
+import { selectTrailFrames } from './trail-selection.ts';
+import { getVideoSize, VideoEncoderError } from './video-encoder.ts';
+
+const STAR_TRAILS_THUMBNAIL_SIZE_PX = 1080;
+
+export interface ProductPaths {
+  keogram: string;
+  startrails: string;
+  timelapse: string;
+  keogramThumbnail?: string;
+  startrailsThumbnail?: string;
+}
+
+export interface NightProductsRequest {
+  frames: ProductFrameFile[];
+  /** Files to write, in directories that exist. Each appears complete or not at all. */
+  outputPaths: ProductPaths;
+  /** IANA zone of the keogram's time marks. */
+  timeZone: string;
+  /** Earlier failures of the encoder for this night. Each reduces the video's size. */
+  encoderFailureCount: number;
+  onProgress?: (doneCount: number, totalCount: number) => void;
+}
+
+export interface NightProducts {
+  /** The frames of the timelapse, each with the span that it occupies in the keogram. */
+  frames: Array<TimeInterval & { id: string }>;
+  /** The times at the keogram's edges. */
+  axis: TimeInterval;
+  framesPerSecond: number;
+  aspectRatio: number;
+  trailExclusions: Array<{ id: string; reason: TrailExclusionReason }>;
+  /** Set if the timelapse was not written. */
+  timelapseError: { code: TimelapseFailure; message: string } | null;
+}
+
+export interface NightProductsResult {
+  /** Null if no frame is usable. */
+  products: NightProducts | null;
+  skippedFrames: SkippedFrame[];
+}
+
+/** The file of a frame that is already in the working state has become unusable. */
+class FrameFileError extends Error {}
+
+function createFrameLoader(frames: ProductFrameFile[]): (record: FrameRecord) => Promise<Frame> {
+  const filePathsById = Object.fromEntries(frames.map(({ id, filePath }) => [id, filePath]));
+  return async ({ id }) => {
+    const loaded = await loadDisplayFrame(filePathsById[id]);
+    if (typeof loaded === 'string') throw new FrameFileError(`File of frame ${id} is ${loaded}`);
+    return loaded;
+  };
+}
+
+async function writeKeogram(
+  keogram: Frame,
+  axis: TimeInterval,
+  { outputPaths, timeZone }: NightProductsRequest,
+): Promise<void> {
+  await writeFileAtomic(outputPaths.keogram, await encodeKeogram(keogram, axis, timeZone));
+  if (!outputPaths.keogramThumbnail) return;
+  await writeFileAtomic(outputPaths.keogramThumbnail, await encodeKeogramThumbnail(keogram));
+}
+
+async function writeStarTrails(trails: Frame, outputPaths: ProductPaths): Promise<void> {
+  // Chroma subsampling would drain the colour from trails one pixel wide.
+  const jpeg = await createFramePipeline(trails)
+    .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
+  await writeFileAtomic(outputPaths.startrails, jpeg);
+  if (!outputPaths.startrailsThumbnail) return;
+  const thumbnail = await encodeJpeg(trails, STAR_TRAILS_THUMBNAIL_SIZE_PX);
+  await writeFileAtomic(outputPaths.startrailsThumbnail, thumbnail);
+}
+
+async function writeProducts(
+  workspace: ProductWorkspace,
+  request: NightProductsRequest,
+  records: FrameRecord[],
+): Promise<NightProducts> {
+  const { workDirectory } = workspace;
+  const { outputPaths } = request;
+  const loadFrame = createFrameLoader(request.frames);
+  const size = getCommonestSize(records);
+
+  const spans = getFrameSpans(records.map(({ takenAtMs }) => takenAtMs));
+  const axis = { startMs: spans[0].startMs, endMs: spans[spans.length - 1].endMs };
+  const columns = readKeogramColumns(workDirectory);
+  await writeKeogram(composeKeogram(columns, records, spans, axis), axis, request);
+
+  const selection = selectTrailFrames(records);
+  const trails = await composeStarTrails(workDirectory, selection.records, size, loadFrame);
+  await writeStarTrails(trails, outputPaths);
+
+  let timelapseError: NightProducts['timelapseError'] = null;
+  try {
+    const videoSize = getVideoSize(size, request.encoderFailureCount);
+    await new Timelapse(workspace).writeVideo(records, videoSize, outputPaths.timelapse, loadFrame);
+  } catch (error) {
+    if (!(error instanceof VideoEncoderError)) throw error;
+    timelapseError = { code: error.code, message: error.message };
+  }
+
+  return {
+    frames: records.map(({ id }, index) => ({ id, ...spans[index] })),
+    axis,
+    framesPerSecond: getFramesPerSecond(records.length),
+    aspectRatio: size.width / size.height,
+    trailExclusions: Array.from(selection.exclusions, ([id, reason]) => ({ id, reason })),
+    timelapseError,
+  };
+}
+
+/**
+ * Writes the three products of `request.frames`. Frames that `addProductFrame` has added are not
+ * decoded again, so the cost hardly grows with the night. It can be called at any time, repeatedly.
+ */
+export async function buildNightProducts(
+  workspace: ProductWorkspace,
+  request: NightProductsRequest,
+): Promise<NightProductsResult> {
+  const { workDirectory } = workspace;
+  mkdirSync(workDirectory, { recursive: true });
+  const addedIds = new Set(readFrameRecords(workDirectory).map(({ id }) => id));
+  const missingFrames = sort(
+    request.frames.filter(({ id }) => !addedIds.has(id)),
+    ({ takenAtMs }) => takenAtMs,
+  );
+  const skippedFrames = await addFrameFiles(workspace, missingFrames, request.onProgress);
+
+  const requestedIds = new Set(request.frames.map(({ id }) => id));
+  const records = readFrameRecords(workDirectory).filter(({ id }) => requestedIds.has(id));
+  if (records.length === 0) return { products: null, skippedFrames };
+  try {
+    return { products: await writeProducts(workspace, request, records), skippedFrames };
+  } catch (error) {
+    if (!(error instanceof FrameFileError) || addedIds.size === 0) throw error;
+    // A build from the files alone skips every unusable one.
+    rmSync(workDirectory, { recursive: true });
+    return buildNightProducts(workspace, request);
+  }
+}
