@@ -28,6 +28,8 @@ const TRACK_END_ERROR_DEG = 0.1;
 export interface ActiveShower {
   shower: MeteorShower;
   radiant: EquatorialDirection;
+  /** Falls exponentially from the peak to 1 at the limits of the activity period. */
+  hourlyRate: number;
 }
 
 function getSolarLongitudeDeg(timeMs: number): number {
@@ -45,7 +47,10 @@ export function listActiveShowers(timeMs: number): ActiveShower[] {
     const offsetDeg = subtractDegrees(longitudeDeg, shower.peakLongitudeDeg);
     const raDeg = normalizeDegrees(peakRadiant.raDeg + radiantDrift.raDeg * offsetDeg);
     const decDeg = peakRadiant.decDeg + radiantDrift.decDeg * offsetDeg;
-    return { shower, radiant: { raDeg, decDeg } };
+    const limitDeg = offsetDeg < 0 ? shower.startLongitudeDeg : shower.endLongitudeDeg;
+    const hourlyRate =
+      shower.peakHourlyRate ** (1 - offsetDeg / (limitDeg - shower.peakLongitudeDeg));
+    return { shower, radiant: { raDeg, decDeg }, hourlyRate };
   });
 }
 
@@ -57,8 +62,7 @@ function applyZenithAttraction(altitudeDeg: number, entrySpeedKmS: number): numb
   return altitudeDeg + 2 * Math.atan(speedRatio * Math.tan(halfZenithRad)) * DEGREES_PER_RADIAN;
 }
 
-/** Distance of `radiantEnu` from the great circle of `track`, as a fraction of the tolerance. */
-function getRadiantMissRatio(track: readonly TrackPoint[], radiantEnu: Vector3): number {
+function isAlignedWithRadiant(track: readonly TrackPoint[], radiantEnu: Vector3): boolean {
   const startEnu = convertHorizontalToEnu(track[0]);
   const endEnu = convertHorizontalToEnu(track[track.length - 1]);
   const lengthDeg = getSeparationDeg(startEnu, endEnu);
@@ -66,17 +70,17 @@ function getRadiantMissRatio(track: readonly TrackPoint[], radiantEnu: Vector3):
   const endDistanceDeg = getSeparationDeg(radiantEnu, endEnu);
   const nearDistanceDeg = Math.min(startDistanceDeg, endDistanceDeg);
   const isOrdered = track.some(({ offsetMs }) => offsetMs !== null);
-  if (isOrdered && endDistanceDeg < startDistanceDeg) return Infinity;
+  if (isOrdered && endDistanceDeg < startDistanceDeg) return false;
   // Perspective shortens a meteor near its radiant; this also excludes a track that crosses it.
-  if (lengthDeg < TRACK_END_ERROR_DEG || nearDistanceDeg <= lengthDeg / 2) return Infinity;
+  if (lengthDeg < TRACK_END_ERROR_DEG || nearDistanceDeg <= lengthDeg / 2) return false;
 
   const missDeg = Math.abs(90 - getSeparationDeg(getCrossProduct(startEnu, endEnu), radiantEnu));
   const extensionErrorDeg = (TRACK_END_ERROR_DEG * nearDistanceDeg) / lengthDeg;
-  return missDeg / (RADIANT_RADIUS_DEG + Math.min(RADIANT_RADIUS_DEG, extensionErrorDeg));
+  return missDeg <= RADIANT_RADIUS_DEG + Math.min(RADIANT_RADIUS_DEG, extensionErrorDeg);
 }
 
 /**
- * The active shower whose radiant lies on the backward extension of `track`, or null for a
+ * The most active shower whose radiant lies on the backward extension of `track`, or null for a
  * sporadic meteor. A track without timed points may run in either direction.
  */
 export function findMeteorShower(
@@ -86,17 +90,13 @@ export function findMeteorShower(
 ): MeteorShower | null {
   if (track.length < 2) return null;
   const transform = createSkyTransform(site, timeMs);
-  let bestShower: MeteorShower | null = null;
-  let bestMissRatio = 1;
-  for (const { shower, radiant } of listActiveShowers(timeMs)) {
+  const matches = listActiveShowers(timeMs).filter(({ shower, radiant }) => {
     const geocentric = convertEnuToHorizontal(
       transform.convertJ2000ToTrueEnu(convertEquatorialToVector(radiant)),
     );
     const altitudeDeg = applyZenithAttraction(geocentric.altitudeDeg, shower.entrySpeedKmS);
-    if (altitudeDeg < MIN_RADIANT_ALTITUDE_DEG) continue;
     const radiantEnu = convertHorizontalToEnu({ ...geocentric, altitudeDeg });
-    const missRatio = getRadiantMissRatio(track, radiantEnu);
-    if (missRatio < bestMissRatio) [bestShower, bestMissRatio] = [shower, missRatio];
-  }
-  return bestShower;
+    return altitudeDeg >= MIN_RADIANT_ALTITUDE_DEG && isAlignedWithRadiant(track, radiantEnu);
+  });
+  return matches.sort((a, b) => b.hourlyRate - a.hourlyRate)[0]?.shower ?? null;
 }
