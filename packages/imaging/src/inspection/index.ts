@@ -1,1 +1,3 @@
-export {};
+export type { ExifTime } from './exif-values.ts';
+export * from './inspect-image.ts';
+export * from './placard.ts';
