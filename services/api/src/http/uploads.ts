@@ -1,0 +1,81 @@
+import { readFile, rm } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { ApiError, MAX_IMAGE_BYTES, MAX_JSON_BYTES } from '@nightdome/contracts';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import createLimiter from 'p-limit';
+import type { ServerContext } from '../context.ts';
+import { countBacklogJobs } from '../jobs/job-queue.ts';
+import { getTemporaryDirectory } from '../modules/media/media-files.ts';
+
+const UNTHROTTLED_BACKLOG_JOB_COUNT = 200;
+const DELAY_PER_BACKLOG_JOB_MS = 20;
+const MAX_REPLY_DELAY_MS = 10_000;
+/** Bodies are spooled to disk, and only this many are in memory at once. */
+const limitBufferedUploads = createLimiter(4);
+
+/** Refuses a body whose declared length exceeds `maxBytes`, before any of it is read. */
+export function assertContentLength(request: Request, maxBytes: number): void {
+  if (Number(request.headers['content-length']) > maxBytes) {
+    throw new ApiError(
+      'PAYLOAD_TOO_LARGE',
+      `Content-Length exceeds the limit of ${maxBytes} bytes`,
+    );
+  }
+}
+
+/**
+ * Passes the spooled file at `filePath` to `consumeFile`. When the workers are behind, the result
+ * is delayed, which slows the sender without refusing its frame.
+ */
+export async function consumeSpooledFile<Result>(
+  context: ServerContext,
+  filePath: string,
+  consumeFile: (file: Buffer) => Promise<Result>,
+): Promise<Result> {
+  const result = await limitBufferedUploads(async () => consumeFile(await readFile(filePath)));
+  const excessJobCount = countBacklogJobs(context) - UNTHROTTLED_BACKLOG_JOB_COUNT;
+  if (excessJobCount > 0) {
+    await setTimeout(Math.min(excessJobCount * DELAY_PER_BACKLOG_JOB_MS, MAX_REPLY_DELAY_MS));
+  }
+  return result;
+}
+
+/** `JSON.parse` whose failure is a validation error that names `fieldName`. */
+export function parseJsonField(fieldName: string, text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ApiError('VALIDATION_FAILED', `${fieldName}: Expected JSON`);
+  }
+}
+
+/** Reads a multipart request with the JSON field `metadata` and one file named `fileField`. */
+export async function receiveUpload<Result>(
+  context: ServerContext,
+  { request, response, fileField }: { request: Request; response: Response; fileField: string },
+  consumeUpload: (metadata: unknown, file: Buffer) => Promise<Result>,
+): Promise<Result> {
+  assertContentLength(request, MAX_IMAGE_BYTES + MAX_JSON_BYTES);
+  const parseMultipart = multer({
+    storage: multer.diskStorage({
+      destination: (_request, _file, callback) =>
+        callback(null, getTemporaryDirectory(context.config.dataDirectory)),
+    }),
+    limits: { fileSize: MAX_IMAGE_BYTES, fieldSize: MAX_JSON_BYTES, files: 1, fields: 1 },
+  }).single(fileField);
+  await promisify(parseMultipart)(request, response).catch((error) => {
+    // The parser reports malformed framing as a plain Error with no code.
+    throw error.code ? error : new ApiError('VALIDATION_FAILED', error.message);
+  });
+  if (!request.file) throw new ApiError('VALIDATION_FAILED', `${fileField}: Expected a file part`);
+  try {
+    const metadata = parseJsonField('metadata', request.body.metadata);
+    return await consumeSpooledFile(context, request.file.path, (file) =>
+      consumeUpload(metadata, file),
+    );
+  } finally {
+    await rm(request.file.path, { force: true });
+  }
+}

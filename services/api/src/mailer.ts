@@ -1,0 +1,28 @@
+import nodemailer from 'nodemailer';
+import type { ServerConfig } from './config.ts';
+
+/** Shorter than the app's request timeout, so that the user sees the cause. */
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer(config: Pick<ServerConfig, 'smtpUrl' | 'mailFrom'>): Mailer {
+  const url = new URL(config.smtpUrl);
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout', 'dnsTimeout']) {
+    if (!url.searchParams.has(option)) url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
+  }
+  const transport = nodemailer.createTransport(url.href);
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from: config.mailFrom });
+    },
+  };
+}
