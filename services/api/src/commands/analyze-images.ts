@@ -1,0 +1,3 @@
+export async function analyzeImages(_manifestFile: string): Promise<unknown> {
+  throw new Error('Not implemented');
+}

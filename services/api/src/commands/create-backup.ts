@@ -1,0 +1,3 @@
+export async function createBackup(_directory: string): Promise<unknown> {
+  throw new Error('Not implemented');
+}

@@ -1,0 +1,59 @@
+import { ApiError } from '@nightdome/contracts';
+import { eq, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context.ts';
+import { hashToken } from '../../security/secrets.ts';
+import type { UserRow } from '../accounts/tables.ts';
+import { type CameraRow, cameras } from './tables.ts';
+
+function createNotFoundError(): ApiError {
+  return new ApiError('NOT_FOUND', 'Camera not found');
+}
+
+/** Null when the camera does not exist or is being deleted. */
+export function findActiveCamera({ database }: ServerContext, cameraId: string): CameraRow | null {
+  const camera = database.select().from(cameras).where(eq(cameras.id, cameraId)).get();
+  return camera?.ownerId ? camera : null;
+}
+
+export function getActiveCamera(context: ServerContext, cameraId: string): CameraRow {
+  const camera = findActiveCamera(context, cameraId);
+  if (!camera) throw createNotFoundError();
+  return camera;
+}
+
+/** Another user's camera gives the same error as a missing one. */
+export function getOwnedCamera(context: ServerContext, user: UserRow, cameraId: string): CameraRow {
+  const camera = findActiveCamera(context, cameraId);
+  if (camera?.ownerId !== user.id) throw createNotFoundError();
+  return camera;
+}
+
+/** In order of creation. */
+export function listOwnedCameras({ database }: ServerContext, userId: string): CameraRow[] {
+  return database
+    .select()
+    .from(cameras)
+    .where(eq(cameras.ownerId, userId))
+    .orderBy(sql`rowid`)
+    .all();
+}
+
+export function findCameraByDeviceToken(
+  { database }: ServerContext,
+  deviceToken: string,
+): CameraRow | undefined {
+  return database
+    .select()
+    .from(cameras)
+    .where(eq(cameras.deviceTokenHash, hashToken(deviceToken)))
+    .get();
+}
+
+/** Writes `changes` without emitting `cameraUpdated`. */
+export function updateCameraRow(
+  { database }: ServerContext,
+  cameraId: string,
+  changes: Partial<CameraRow>,
+): CameraRow {
+  return database.update(cameras).set(changes).where(eq(cameras.id, cameraId)).returning().get();
+}

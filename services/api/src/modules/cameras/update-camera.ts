@@ -1,0 +1,53 @@
+import { ApiError, type CameraChanges } from '@nightdome/contracts';
+import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../database/open-database.ts';
+import { generateId } from '../../security/secrets.ts';
+import { findTimeZone } from '../sites/local-time.ts';
+import { startPolling, validateSource } from '../sources/connect-source.ts';
+import { getActiveCamera, updateCameraRow } from './camera-queries.ts';
+import type { CameraRow } from './tables.ts';
+
+const ADDRESS_FIELDS = ['imageUrl', 'baseUrl', 'certificateFingerprint'] as const;
+const MAX_SLUG_NAME_LENGTH = 40;
+
+/** The ASCII words of `name` with a random suffix, which keeps equal names apart. */
+function generateSlug(name: string): string {
+  const asciiName = name
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '')
+    .toLowerCase();
+  const words = asciiName.slice(0, MAX_SLUG_NAME_LENGTH).match(/[a-z0-9]+/g) ?? [];
+  return [...words, generateId().slice(0, 8)].join('-');
+}
+
+export async function updateCamera(
+  context: ServerContext,
+  camera: CameraRow,
+  changes: CameraChanges,
+): Promise<CameraRow> {
+  if (
+    (changes.imageUrl && camera.kind !== 'typeB') ||
+    (changes.baseUrl && camera.kind !== 'typeA')
+  ) {
+    throw new ApiError(
+      'CAMERA_KIND_UNSUPPORTED',
+      `imageUrl applies to typeB and baseUrl to typeA; this camera's kind is ${camera.kind}`,
+    );
+  }
+  const hasNewAddress = ADDRESS_FIELDS.some((key) => changes[key] && changes[key] !== camera[key]);
+  const firstImage = hasNewAddress && (await validateSource(context, { ...camera, ...changes }));
+
+  const updatedCamera = runTransaction(context.database, () => {
+    const previous = getActiveCamera(context, camera.id);
+    const merged = { ...previous, ...changes };
+    const current = updateCameraRow(context, camera.id, {
+      ...changes,
+      timeZone: findTimeZone(merged),
+      slug: merged.slug ?? (merged.publicPage ? generateSlug(merged.name) : null),
+    });
+    context.events.emit('cameraUpdated', { camera: current, previous });
+    return current;
+  });
+  if (firstImage) await startPolling(context, updatedCamera, firstImage);
+  return getActiveCamera(context, camera.id);
+}

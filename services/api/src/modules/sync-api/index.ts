@@ -1,0 +1,6 @@
+import type { ServerContext } from '../../context.ts';
+import type { ServerModule } from '../../server-module.ts';
+
+export function createSyncApiModule(_context: ServerContext): ServerModule {
+  return { handlers: {} };
+}
