@@ -126,16 +126,42 @@ CREATE TABLE `images` (
 CREATE INDEX `images_by_camera` ON `images` (`camera_id`,`state`,`taken_at_ms`,`id`);--> statement-breakpoint
 CREATE INDEX `images_by_night` ON `images` (`night_id`,`taken_at_ms`);--> statement-breakpoint
 CREATE INDEX `images_by_content` ON `images` (`camera_id`,`content_hash`);--> statement-breakpoint
+CREATE TABLE `night_details` (
+	`night_id` text PRIMARY KEY NOT NULL,
+	`aspect_ratio` real,
+	`report` text NOT NULL,
+	`strip` text NOT NULL,
+	`timeline` text,
+	FOREIGN KEY (`night_id`) REFERENCES `nights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `nights` (
 	`id` text PRIMARY KEY NOT NULL,
 	`camera_id` text NOT NULL,
 	`date` text NOT NULL,
 	`start_ms` integer NOT NULL,
 	`end_ms` integer NOT NULL,
+	`twilight_kind` text NOT NULL,
+	`dusk_ms` integer,
+	`dawn_ms` integer,
+	`image_count` integer DEFAULT 0 NOT NULL,
+	`is_outdated` integer DEFAULT false NOT NULL,
+	`build_due_at_ms` integer,
+	`built_at_ms` integer,
+	`product_version` integer,
+	`coverage_pct` real,
+	`timelapse_failure` text,
+	`encoder_failure_count` integer DEFAULT 0 NOT NULL,
+	`failed_build_count` integer DEFAULT 0 NOT NULL,
+	`is_importing` integer DEFAULT false NOT NULL,
+	`has_purgeable_files` integer DEFAULT false NOT NULL,
+	`is_purged` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `nights_by_date` ON `nights` (`camera_id`,`date`);--> statement-breakpoint
+CREATE INDEX `nights_by_start` ON `nights` (`camera_id`,`start_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `nights_by_retention` ON `nights` (`has_purgeable_files`,`end_ms`);--> statement-breakpoint
 CREATE TABLE `image_sources` (
 	`camera_id` text PRIMARY KEY NOT NULL,
 	`next_poll_at_ms` integer NOT NULL,
