@@ -1,0 +1,53 @@
+import { SECOND_MS, type Clock } from '@nightdome/contracts';
+import type { FrameSource } from '../hardware.ts';
+import { readRawVideo, type FrameSize } from './raw-video.ts';
+
+const RTSP_TIMEOUT_US = 10_000_000;
+/** A longer interval between two frames is a pause of the stream, not an exposure. */
+const MAX_FRAME_INTERVAL_MS = 2 * SECOND_MS;
+
+export interface FfmpegSourceOptions extends FrameSize {
+  /** A V4L2 device, an RTSP address or a video file. */
+  input: string;
+  /** Inserted before `-i`. */
+  extraArguments: string[];
+  clock: Clock;
+}
+
+function getInputArguments({ input, width, height }: FfmpegSourceOptions): string[] {
+  if (input.startsWith('/dev/')) return ['-f', 'v4l2', '-video_size', `${width}x${height}`];
+  if (/^rtsps?:/i.test(input)) return ['-rtsp_transport', 'tcp', '-timeout', `${RTSP_TIMEOUT_US}`];
+  return ['-re'];
+}
+
+function buildArguments(options: FfmpegSourceOptions): string[] {
+  const size = `${options.width}:${options.height}`;
+  const filters = [
+    `scale=${size}:force_original_aspect_ratio=decrease:force_divisible_by=2:out_color_matrix=bt601`,
+    'format=yuvj420p',
+    `pad=${size}:-1:-1`,
+  ];
+  return [
+    ['-nostdin', '-v', 'error'],
+    getInputArguments(options),
+    options.extraArguments,
+    ['-i', options.input, '-an', '-vf', filters.join(',')],
+    ['-fps_mode', 'passthrough', '-f', 'rawvideo', 'pipe:1'],
+  ].flat();
+}
+
+/** A USB or IP camera. It meters by itself, and a frame's exposure is taken to end at its arrival. */
+export function createFfmpegSource(options: FfmpegSourceOptions): FrameSource {
+  return {
+    isExposureAdjustable: false,
+    async *streamSubframes(_exposure, signal) {
+      let previousEndMs = Infinity;
+      for await (const image of readRawVideo('ffmpeg', buildArguments(options), options, signal)) {
+        const endMs = options.clock.getTimeMs();
+        const startMs = Math.min(endMs - 1, Math.max(previousEndMs, endMs - MAX_FRAME_INTERVAL_MS));
+        previousEndMs = endMs;
+        yield { image, startMs, endMs, exposure: null };
+      }
+    },
+  };
+}

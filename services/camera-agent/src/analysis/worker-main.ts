@@ -1,0 +1,3 @@
+import { createStackAnalyzer } from './stack-analyzer.ts';
+
+export const { analyzeStack, flushDetections } = createStackAnalyzer();
