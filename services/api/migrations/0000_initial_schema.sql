@@ -98,6 +98,29 @@ CREATE INDEX `events_by_camera` ON `events` (`camera_id`,`at_ms`,`id`);--> state
 CREATE INDEX `events_by_night` ON `events` (`night_id`,`is_dismissed`,`type`);--> statement-breakpoint
 CREATE INDEX `events_by_type` ON `events` (`type`,`start_at_ms`);--> statement-breakpoint
 CREATE INDEX `events_by_fireball` ON `events` (`fireball_id`);--> statement-breakpoint
+CREATE TABLE `fireballs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`at_ms` integer NOT NULL,
+	`reason` text,
+	`deleted_camera_count` integer DEFAULT 0 NOT NULL,
+	`solution` text
+);
+--> statement-breakpoint
+CREATE INDEX `fireballs_by_time` ON `fireballs` (`at_ms`,`id`);--> statement-breakpoint
+CREATE TABLE `network_observations` (
+	`event_id` text PRIMARY KEY NOT NULL,
+	`camera_id` text NOT NULL,
+	`start_at_ms` integer NOT NULL,
+	`site` text NOT NULL,
+	`calibration_rms_deg` real NOT NULL,
+	`residual_deg` real,
+	`clock_offset_s` real,
+	FOREIGN KEY (`event_id`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `network_observations_by_camera` ON `network_observations` (`camera_id`);--> statement-breakpoint
+CREATE INDEX `network_observations_by_time` ON `network_observations` (`start_at_ms`);--> statement-breakpoint
 CREATE TABLE `images` (
 	`id` text PRIMARY KEY NOT NULL,
 	`camera_id` text NOT NULL,
