@@ -40,6 +40,15 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE TABLE `camera_settings` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`values` text NOT NULL,
+	`version` integer NOT NULL,
+	`acknowledged_version` integer NOT NULL,
+	`rejected_version` integer,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `cameras` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text,
@@ -121,6 +130,14 @@ CREATE TABLE `network_observations` (
 --> statement-breakpoint
 CREATE INDEX `network_observations_by_camera` ON `network_observations` (`camera_id`);--> statement-breakpoint
 CREATE INDEX `network_observations_by_time` ON `network_observations` (`start_at_ms`);--> statement-breakpoint
+CREATE TABLE `heartbeats` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`received_at_ms` integer NOT NULL,
+	`heartbeat` text NOT NULL,
+	`last_undervoltage_at_ms` integer,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `images` (
 	`id` text PRIMARY KEY NOT NULL,
 	`camera_id` text NOT NULL,
@@ -185,6 +202,15 @@ CREATE TABLE `nights` (
 CREATE UNIQUE INDEX `nights_by_date` ON `nights` (`camera_id`,`date`);--> statement-breakpoint
 CREATE INDEX `nights_by_start` ON `nights` (`camera_id`,`start_ms`,`id`);--> statement-breakpoint
 CREATE INDEX `nights_by_retention` ON `nights` (`has_purgeable_files`,`end_ms`);--> statement-breakpoint
+CREATE TABLE `enrollment_tokens` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`setup_request_id` text NOT NULL,
+	`token_hash` text NOT NULL,
+	`expires_at_ms` integer NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `enrollment_tokens_tokenHash_unique` ON `enrollment_tokens` (`token_hash`);--> statement-breakpoint
 CREATE TABLE `image_sources` (
 	`camera_id` text PRIMARY KEY NOT NULL,
 	`next_poll_at_ms` integer NOT NULL,
