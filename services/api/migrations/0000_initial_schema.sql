@@ -223,3 +223,14 @@ CREATE TABLE `image_sources` (
 	`error_code` text,
 	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `sync_api_stations` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`temperature_slot` text,
+	`humidity_slot` text,
+	`cpu_temp_c` real,
+	`uptime_s` real,
+	`dew_heater_on` integer,
+	`clock_leads_ms` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
