@@ -1,5 +1,5 @@
 import { FIREBALL_PAIRING_WINDOW_MS, MINUTE_MS } from '@nightdome/contracts';
-import { greatest, sort } from 'd3-array';
+import { extent, greatest, sort } from 'd3-array';
 import { RADIANS_PER_DEGREE } from '../math/angles.ts';
 import {
   addVectors,
@@ -38,13 +38,18 @@ export interface MatchingRules {
   minOverlapFraction: number;
   /** Lowest plausible height of the highest observed point. */
   minStartHeightKm: number;
+  /** Limits on the ratios between the two stretches that propose a path. */
+  maxLengthRatio: number;
+  maxSpeedRatio: number;
 }
 
 /** For detections that nothing but their time and geometry connects. */
 export const NETWORK_MATCHING_RULES: MatchingRules = {
   maxTimeGapMs: FIREBALL_PAIRING_WINDOW_MS,
-  minOverlapFraction: 0.5,
+  minOverlapFraction: 0.6,
   minStartHeightKm: 45,
+  maxLengthRatio: 3,
+  maxSpeedRatio: 1.25,
 };
 
 /** For records that a person selected, from free-running clocks and narrow fields of view. */
@@ -52,19 +57,24 @@ export const CURATED_MATCHING_RULES: MatchingRules = {
   maxTimeGapMs: 5 * MINUTE_MS,
   minOverlapFraction: -5,
   minStartHeightKm: 20,
+  maxLengthRatio: Infinity,
+  maxSpeedRatio: Infinity,
 };
 
-/** The stretch of a line that one station saw. */
-interface Segment {
+interface Span {
   startKm: number;
   endKm: number;
+}
+
+/** The stretch of a line that one station saw. */
+interface Segment extends Span {
   topHeightKm: number;
 }
 
 interface Hypothesis {
   line: Line;
   pair: [Station, Station];
-  span: Omit<Segment, 'topHeightKm'>;
+  span: Span;
 }
 
 export interface Consensus<Member extends Station> {
@@ -125,16 +135,40 @@ function findSegment(line: Line, station: Station): Segment | null {
   return isPlausible ? { startKm, endKm, topHeightKm: Math.max(...heightsKm) } : null;
 }
 
-function getOverlapFraction(a: Hypothesis['span'], b: Hypothesis['span']): number {
+function getOverlapFraction(a: Span, b: Span): number {
   const sharedKm = Math.min(a.endKm, b.endKm) - Math.max(a.startKm, b.startKm);
   return sharedKm / Math.min(a.endKm - a.startKm, b.endKm - b.startKm);
 }
 
+/** Mean speed between the timed points of `station` within `span`; NaN with fewer than two. */
+function getMeanSpeedKmMs(line: Line, station: Station, { startKm, endKm }: Span): number {
+  const samples = station.sightLines.flatMap(({ directionEcef, timeMs }) => {
+    const { distanceKm } = findApproach(line, station.positionEcef, directionEcef);
+    return timeMs !== null && distanceKm >= startKm && distanceKm <= endKm
+      ? [{ distanceKm, timeMs }]
+      : [];
+  });
+  const [firstKm = NaN, lastKm = NaN] = extent(samples, ({ distanceKm }) => distanceKm);
+  const [firstMs = NaN, lastMs = NaN] = extent(samples, ({ timeMs }) => timeMs);
+  return (lastKm - firstKm) / (lastMs - firstMs);
+}
+
+function exceedsRatio([a, b]: number[], maxRatio: number): boolean {
+  return Math.max(a / b, b / a) > maxRatio;
+}
+
+/** Two planes always intersect, so a pair must also agree in what it saw along the line. */
 function createHypothesis(pair: [Station, Station], rules: MatchingRules): Hypothesis | null {
   const line = intersectPlanes(...pair);
   const [a, b] = pair.map((station) => findSegment(line, station));
   if (!a || !b || getOverlapFraction(a, b) < rules.minOverlapFraction) return null;
   if (Math.max(a.topHeightKm, b.topHeightKm) < rules.minStartHeightKm) return null;
+  const shared = { startKm: Math.max(a.startKm, b.startKm), endKm: Math.min(a.endKm, b.endKm) };
+  const lengthsKm = [a, b].map(({ startKm, endKm }) => endKm - startKm);
+  const speeds = pair.map((station) => getMeanSpeedKmMs(line, station, shared));
+  if (exceedsRatio(lengthsKm, rules.maxLengthRatio) || exceedsRatio(speeds, rules.maxSpeedRatio)) {
+    return null;
+  }
   const span = { startKm: Math.min(a.startKm, b.startKm), endKm: Math.max(a.endKm, b.endKm) };
   return { line, pair, span };
 }

@@ -98,7 +98,7 @@ export function parseEcsv(text: string, defaultStationId: string): MeteorObserva
     stationId: metadata.get('camera_id') || defaultStationId,
     site: {
       lat: parseItem('obs_latitude', -90, 90),
-      lon: parseItem('obs_longitude', -180, 360),
+      lon: parseItem('obs_longitude', -180, 180),
       elevationM: parseItem('obs_elevation', -500, 9000),
     },
     startMs,

@@ -1,4 +1,4 @@
-import { greatest, least, mean, range, sum } from 'd3-array';
+import { greatest, mean, range, sum } from 'd3-array';
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 import { getDotProduct, normalizeVector, type Vector3 } from '../math/vectors.ts';
 import {
@@ -19,6 +19,7 @@ import {
 import { getIndependentFraction, type SightLine, type Station } from './station.ts';
 
 const MAX_ITERATION_COUNT = 20;
+const END_DISCOUNT_SIGMAS = 2;
 /** Iteration stops when every step is below this fraction of its standard deviation. */
 const STEP_TOLERANCE_SIGMAS = 0.02;
 /** Weight of a station's expected error against its actual misfit (Student's t reweighting). */
@@ -128,12 +129,12 @@ function displacePath({ origin, direction, curvature }: Path, step: number[]): P
 
 /** The outermost samples, each discounted by its error so that a head-on view cannot set an end. */
 function findEnds(samples: PathSample[]): Pick<PathFit, 'first' | 'last'> {
-  return {
-    first:
-      least(samples, (sample) => sample.distanceKm + getAlongTrackSigmaKm(sample)) ?? samples[0],
-    last:
-      greatest(samples, (sample) => sample.distanceKm - getAlongTrackSigmaKm(sample)) ?? samples[0],
-  };
+  const findOutermost = (sign: 1 | -1): PathSample =>
+    greatest(
+      samples,
+      (sample) => sign * sample.distanceKm - END_DISCOUNT_SIGMAS * getAlongTrackSigmaKm(sample),
+    ) ?? samples[0];
+  return { first: findOutermost(-1), last: findOutermost(1) };
 }
 
 function describeFit(fittedPath: Path, covariance: Matrix, stations: Station[]): PathFit {

@@ -1,0 +1,36 @@
+import { formatEcsv, formatEcsvFileName } from '@nightdome/astronomy';
+import { ApiError } from '@nightdome/contracts';
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context.ts';
+import type { UserRow } from '../accounts/tables.ts';
+import { cameras } from '../cameras/tables.ts';
+import { events } from '../events/tables.ts';
+import { convertEventToObservation, findContribution } from './contributions.ts';
+import { getCalibrationRmsDeg } from './network-membership.ts';
+
+/** One of the user's events as a Global Fireball Exchange file. */
+export function exportEventEcsv(
+  context: ServerContext,
+  user: UserRow,
+  eventId: string,
+): { fileName: string; text: string } {
+  const row = context.database
+    .select({ event: events, camera: cameras })
+    .from(events)
+    .innerJoin(cameras, eq(cameras.id, events.cameraId))
+    .where(and(eq(events.id, eventId), eq(cameras.ownerId, user.id)))
+    .get();
+  if (!row) throw new ApiError('NOT_FOUND', 'Event not found');
+  const { event, camera } = row;
+  if (event.track.length < 2) {
+    throw new ApiError('EVENT_HAS_NO_TRACK', 'The event is not a streak from a calibrated camera');
+  }
+
+  const admitted = findContribution(context, eventId)?.observation;
+  const observation = convertEventToObservation(
+    event,
+    admitted?.site ?? camera,
+    admitted?.calibrationRmsDeg ?? getCalibrationRmsDeg(context, camera),
+  );
+  return { fileName: formatEcsvFileName(observation), text: formatEcsv(observation) };
+}
