@@ -11,7 +11,14 @@ import type { RouteTable } from './route.ts';
 import { twilightSchema } from './sites.ts';
 
 /** Why a frame is in none of the products. */
-export const skipReasonSchema = z.enum(['empty', 'corrupt', 'unreadable']);
+export const skipReasonSchema = z.enum([
+  'empty',
+  'corrupt',
+  'unreadable',
+  'tooLarge',
+  'placard',
+  'processingFailed',
+]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 /** Why a frame is in the timelapse and the keogram, but not in the star trails. */

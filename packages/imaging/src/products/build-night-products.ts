@@ -13,8 +13,15 @@ import {
 } from './frame-log.ts';
 import { getFrameSpans } from './frame-timeline.ts';
 import { composeKeogram, encodeKeogram, encodeKeogramThumbnail } from './keogram.ts';
-import { addFrameFiles, loadDisplayFrame, type SkippedFrame } from './load-product-frames.ts';
-import type { ProductFrameFile, ProductWorkspace } from './product-frame.ts';
+import {
+  addFrameFiles,
+  createFrameLoader,
+  DecodeLimitError,
+  FrameFileError,
+  type FrameFileSet,
+  type SkippedFrame,
+} from './load-product-frames.ts';
+import type { ProductWorkspace } from './product-frame.ts';
 import { getFramesPerSecond, Timelapse } from './timelapse.ts';
 import { composeStarTrails } from './trail-layers.ts';
 import { selectTrailFrames } from './trail-selection.ts';
@@ -30,15 +37,13 @@ export interface ProductPaths {
   startrailsThumbnail?: string;
 }
 
-export interface NightProductsRequest {
-  frames: ProductFrameFile[];
+export interface NightProductsRequest extends FrameFileSet {
   /** Files to write, in directories that exist. Each appears complete or not at all. */
   outputPaths: ProductPaths;
   /** IANA zone of the keogram's time marks. */
   timeZone: string;
   /** Earlier failures of the encoder for this night. Each reduces the video's size. */
   encoderFailureCount: number;
-  onProgress?: (doneCount: number, totalCount: number) => void;
 }
 
 export interface NightProducts {
@@ -57,18 +62,6 @@ export interface NightProductsResult {
   /** Null if no frame is usable. */
   products: NightProducts | null;
   skippedFrames: SkippedFrame[];
-}
-
-/** The file of a frame that is already in the working state has become unusable. */
-class FrameFileError extends Error {}
-
-function createFrameLoader(frames: ProductFrameFile[]): (record: FrameRecord) => Promise<Frame> {
-  const filePathsById = Object.fromEntries(frames.map(({ id, filePath }) => [id, filePath]));
-  return async ({ id }) => {
-    const loaded = await loadDisplayFrame(filePathsById[id]);
-    if (typeof loaded === 'string') throw new FrameFileError(`File of frame ${id} is ${loaded}`);
-    return loaded;
-  };
 }
 
 async function writeKeogram(
@@ -92,33 +85,45 @@ async function writeStarTrails(trails: Frame, outputPaths: ProductPaths): Promis
   await writeFileAtomic(outputPaths.startrailsThumbnail, thumbnail);
 }
 
+async function writeTimelapse(
+  workspace: ProductWorkspace,
+  request: NightProductsRequest,
+  records: FrameRecord[],
+): Promise<NightProducts['timelapseError']> {
+  const size = getVideoSize(getCommonestSize(records), request.encoderFailureCount);
+  const timelapse = new Timelapse(workspace);
+  try {
+    await timelapse.writeVideo(
+      records,
+      size,
+      request.outputPaths.timelapse,
+      createFrameLoader(request),
+    );
+    return null;
+  } catch (error) {
+    if (error instanceof VideoEncoderError) return { code: error.code, message: error.message };
+    throw error;
+  }
+}
+
 async function writeProducts(
   workspace: ProductWorkspace,
   request: NightProductsRequest,
   records: FrameRecord[],
 ): Promise<NightProducts> {
   const { workDirectory } = workspace;
-  const { outputPaths } = request;
-  const loadFrame = createFrameLoader(request.frames);
-  const size = getCommonestSize(records);
+  const timelapseError = await writeTimelapse(workspace, request, records);
 
   const spans = getFrameSpans(records.map(({ takenAtMs }) => takenAtMs));
   const axis = { startMs: spans[0].startMs, endMs: spans[spans.length - 1].endMs };
   const columns = readKeogramColumns(workDirectory);
   await writeKeogram(composeKeogram(columns, records, spans, axis), axis, request);
 
+  const size = getCommonestSize(records);
   const selection = selectTrailFrames(records);
+  const loadFrame = createFrameLoader({ frames: request.frames });
   const trails = await composeStarTrails(workDirectory, selection.records, size, loadFrame);
-  await writeStarTrails(trails, outputPaths);
-
-  let timelapseError: NightProducts['timelapseError'] = null;
-  try {
-    const videoSize = getVideoSize(size, request.encoderFailureCount);
-    await new Timelapse(workspace).writeVideo(records, videoSize, outputPaths.timelapse, loadFrame);
-  } catch (error) {
-    if (!(error instanceof VideoEncoderError)) throw error;
-    timelapseError = { code: error.code, message: error.message };
-  }
+  await writeStarTrails(trails, request.outputPaths);
 
   return {
     frames: records.map(({ id }, index) => ({ id, ...spans[index] })),
@@ -131,28 +136,29 @@ async function writeProducts(
 }
 
 /**
- * Writes the three products of `request.frames`. Frames that `addProductFrame` has added are not
- * decoded again, so the cost hardly grows with the night. It can be called at any time, repeatedly.
+ * Writes the three products of `request.frames`, at any time and repeatedly. Frames that
+ * `addProductFrame` has added are not decoded again, so the cost hardly grows with the night.
+ * Returns null after `request.maxDecodeCount` decodes; the next call continues from there.
  */
 export async function buildNightProducts(
   workspace: ProductWorkspace,
   request: NightProductsRequest,
-): Promise<NightProductsResult> {
+): Promise<NightProductsResult | null> {
   const { workDirectory } = workspace;
   mkdirSync(workDirectory, { recursive: true });
   const addedIds = new Set(readFrameRecords(workDirectory).map(({ id }) => id));
+  const requestedIds = new Set(request.frames.map(({ id }) => id));
   const missingFrames = sort(
     request.frames.filter(({ id }) => !addedIds.has(id)),
     ({ takenAtMs }) => takenAtMs,
   );
-  const skippedFrames = await addFrameFiles(workspace, missingFrames, request.onProgress);
-
-  const requestedIds = new Set(request.frames.map(({ id }) => id));
-  const records = readFrameRecords(workDirectory).filter(({ id }) => requestedIds.has(id));
-  if (records.length === 0) return { products: null, skippedFrames };
   try {
-    return { products: await writeProducts(workspace, request, records), skippedFrames };
+    const skippedFrames = await addFrameFiles(workspace, { ...request, frames: missingFrames });
+    const records = readFrameRecords(workDirectory).filter(({ id }) => requestedIds.has(id));
+    const products = records.length > 0 ? await writeProducts(workspace, request, records) : null;
+    return { products, skippedFrames };
   } catch (error) {
+    if (error instanceof DecodeLimitError) return null;
     if (!(error instanceof FrameFileError) || addedIds.size === 0) throw error;
     // A build from the files alone skips every unusable one.
     rmSync(workDirectory, { recursive: true });

@@ -20,7 +20,7 @@ const CLEAR_SKY_QUANTILE = 0.95;
 const MIN_SHARE_OF_CLEAR_SKY_STARS = 0.3;
 
 /** At least this share of the starry frames is used, however bright the sky is. */
-const BRIGHTNESS_QUANTILE = 0.8;
+const BRIGHTNESS_QUANTILE = 0.6;
 const BRIGHTNESS_BAND_RATIO = 1.25;
 /** Keeps dark frames, whose differences are invisible, in few bands. */
 const BRIGHTNESS_BAND_OFFSET = 24;

@@ -1,17 +1,58 @@
-import type { FrameReport } from '@nightdome/contracts';
-import type { Frame } from '@nightdome/imaging';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import type { Site } from '@nightdome/contracts';
+import {
+  addProductFrame,
+  buildNightProducts,
+  type Frame,
+  type NightProductsRequest,
+  type NightProductsResult,
+  type ProductWorkspace,
+} from '@nightdome/imaging';
+import { getWorkerSettings } from '../../workers/worker-settings.ts';
 import type { FrameTask } from '../images/worker-tasks.ts';
+import {
+  getProductDirectory,
+  getWorkDirectory,
+  mapProductFiles,
+  type NightLocation,
+} from './night-files.ts';
 
 export type NightFrameResult = null;
 
-/** Called in the camera's worker thread for each night frame, after its analysis. */
+interface BuildTask extends Omit<NightProductsRequest, 'outputPaths' | 'onProgress'> {
+  night: NightLocation;
+  site: Site;
+  version: number;
+}
+
+function getWorkspace(night: NightLocation, site: Site): ProductWorkspace {
+  const { dataDirectory, ffmpegPath } = getWorkerSettings();
+  return { workDirectory: getWorkDirectory(dataDirectory, night), site, ffmpegPath };
+}
+
+/** Called in the camera's worker thread for each night frame. */
 export async function addFrameToNight(
-  _task: FrameTask,
+  { image, site }: FrameTask,
   _frame: Frame,
-  _displayFrame: Frame,
-  _report: FrameReport | null,
+  displayFrame: Frame,
+  _report: unknown,
 ): Promise<NightFrameResult> {
+  const workspace = getWorkspace({ cameraId: image.cameraId, date: image.nightDate }, site);
+  await addProductFrame(workspace, image, displayFrame);
   return null;
 }
 
-export const nightTasks = {};
+async function buildProducts({
+  night,
+  site,
+  version,
+  ...request
+}: BuildTask): Promise<NightProductsResult | null> {
+  const directory = getProductDirectory(getWorkerSettings().dataDirectory, night);
+  await mkdir(directory, { recursive: true });
+  const outputPaths = mapProductFiles(version, (fileName) => path.join(directory, fileName));
+  return buildNightProducts(getWorkspace(night, site), { ...request, outputPaths });
+}
+
+export const nightTasks = { buildProducts };

@@ -1,0 +1,90 @@
+import { formatTimestamp, type Night, type NightDetail, SECOND_MS } from '@nightdome/contracts';
+import { and, count, eq, inArray } from 'drizzle-orm';
+import type { ServerContext } from '../../context.ts';
+import { events } from '../events/tables.ts';
+import { createMediaKey } from '../media/media-files.ts';
+import { createMediaUrl, type MediaAudience } from '../media/media-urls.ts';
+import { mapProductFiles } from './night-files.ts';
+import { findNightDetails, isNightInProgress } from './night-queries.ts';
+import type { NightRow } from './tables.ts';
+
+/** A build that is due within this time is worth polling for. */
+const UPDATE_NOTICE_MS = 20 * SECOND_MS;
+
+type EventCounter = (nightId: string, type: 'meteor' | 'aurora') => number;
+
+/** Counts the events of all `rows` in one query. */
+export function createEventCounter({ database }: ServerContext, rows: NightRow[]): EventCounter {
+  const counts = database
+    .select({ nightId: events.nightId, type: events.type, eventCount: count() })
+    .from(events)
+    .where(
+      and(
+        inArray(
+          events.nightId,
+          rows.map(({ id }) => id),
+        ),
+        eq(events.isDismissed, false),
+        inArray(events.type, ['meteor', 'aurora']),
+      ),
+    )
+    .groupBy(events.nightId, events.type)
+    .all();
+  return (nightId, type) =>
+    counts.find((row) => row.nightId === nightId && row.type === type)?.eventCount ?? 0;
+}
+
+export function serializeNight(
+  context: ServerContext,
+  night: NightRow,
+  audience: MediaAudience = 'owner',
+  countEvents: EventCounter = createEventCounter(context, [night]),
+): Night {
+  const { id, cameraId, date, productVersion, timelapseFailure, buildDueAtMs } = night;
+  const createProductUrl = (fileName: string): string =>
+    createMediaUrl(context, createMediaKey(cameraId, date, 'products', fileName), audience);
+  const urls = productVersion === null ? null : mapProductFiles(productVersion, createProductUrl);
+  return {
+    id,
+    cameraId,
+    date,
+    timelapseUrl: urls && !timelapseFailure ? urls.timelapse : null,
+    keogramUrl: urls?.keogram ?? null,
+    startrailsUrl: urls?.startrails ?? null,
+    keogramThumbUrl: urls?.keogramThumbnail ?? null,
+    startrailsThumbUrl: urls?.startrailsThumbnail ?? null,
+    imageCount: night.imageCount,
+    meteorCount: countEvents(id, 'meteor'),
+    hasAurora: countEvents(id, 'aurora') > 0,
+    twilightKind: night.twilightKind,
+    duskAt: formatTimestamp(night.duskMs),
+    dawnAt: formatTimestamp(night.dawnMs),
+    coveragePct: night.coveragePct,
+    isInProgress: isNightInProgress(context, night),
+    isUpdating:
+      buildDueAtMs !== null && buildDueAtMs <= context.clock.getTimeMs() + UPDATE_NOTICE_MS,
+    timelapseFailure,
+  };
+}
+
+export function serializeNightDetail(context: ServerContext, night: NightRow): NightDetail {
+  const {
+    timeline = null,
+    report = null,
+    aspectRatio = null,
+    strip = [],
+  } = findNightDetails(context, night.id) ?? {};
+  const createThumbnailUrl = (imageId: string): string =>
+    createMediaUrl(
+      context,
+      createMediaKey(night.cameraId, night.date, 'thumbnails', `${imageId}.jpg`),
+    );
+  return {
+    ...serializeNight(context, night),
+    timeline,
+    report,
+    aspectRatio,
+    strip: strip.map((image) => ({ ...image, thumbUrl: createThumbnailUrl(image.id) })),
+    isPurged: night.isPurged,
+  };
+}
