@@ -202,6 +202,29 @@ CREATE TABLE `nights` (
 CREATE UNIQUE INDEX `nights_by_date` ON `nights` (`camera_id`,`date`);--> statement-breakpoint
 CREATE INDEX `nights_by_start` ON `nights` (`camera_id`,`start_ms`,`id`);--> statement-breakpoint
 CREATE INDEX `nights_by_retention` ON `nights` (`has_purgeable_files`,`end_ms`);--> statement-breakpoint
+CREATE TABLE `receiver_positions` (
+	`camera_id` text NOT NULL,
+	`at_ms` integer NOT NULL,
+	`kind` text NOT NULL,
+	`object_id` text NOT NULL,
+	`name` text,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`height_m` real NOT NULL,
+	`expires_at_ms` integer NOT NULL,
+	PRIMARY KEY(`camera_id`, `at_ms`, `kind`, `object_id`),
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `receiver_positions_by_expiry` ON `receiver_positions` (`expires_at_ms`);--> statement-breakpoint
+CREATE TABLE `receivers` (
+	`camera_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`reported_at_ms` integer NOT NULL,
+	PRIMARY KEY(`camera_id`, `kind`),
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `enrollment_tokens` (
 	`camera_id` text PRIMARY KEY NOT NULL,
 	`setup_request_id` text NOT NULL,
