@@ -1,0 +1,58 @@
+import { SECOND_MS } from '@nightdome/contracts';
+import { loadSatelliteSources } from '../seed/satellites.ts';
+import {
+  createSkySimulator,
+  type Exposure,
+  type MovingSource,
+  type SkySimulator,
+} from '../simulator/index.ts';
+import { listSceneEvents } from './events.ts';
+import type { Scene } from './scenes.ts';
+import { getSceneWeather } from './weather.ts';
+
+const MAX_EXPOSURE_MS = 25 * SECOND_MS;
+
+export interface SceneFrameRequest {
+  scene: Scene;
+  startMs: number;
+  elementsDirectory: string;
+}
+
+const simulatorsBySceneName = new Map<string, SkySimulator>();
+
+export function createSceneSimulator(
+  scene: Scene,
+  satellites: readonly MovingSource[] = [],
+): SkySimulator {
+  const { site, lens, seed, skyBrightness } = scene;
+  return createSkySimulator({
+    site,
+    lens,
+    seed,
+    skyBrightness,
+    cloud: {
+      coverPct: (timeMs) => getSceneWeather(scene, timeMs).cloudPct,
+      windEastMS: 5 * Math.cos(seed),
+      windNorthMS: 5 * Math.sin(seed),
+      heightKm: 3,
+    },
+    transients: (interval) => [
+      ...listSceneEvents(scene, interval),
+      ...satellites.filter((satellite) => satellite.getTrueEnu(interval.startMs, site)[2] > 0),
+    ],
+  });
+}
+
+/** Runs on the background thread. */
+export async function renderSceneFrame({
+  scene,
+  startMs,
+  elementsDirectory,
+}: SceneFrameRequest): Promise<Exposure & { jpeg: Uint8Array }> {
+  const simulator =
+    simulatorsBySceneName.get(scene.name) ??
+    createSceneSimulator(scene, await loadSatelliteSources(elementsDirectory));
+  simulatorsBySceneName.set(scene.name, simulator);
+  const exposure = simulator.getExposure(startMs, MAX_EXPOSURE_MS);
+  return { ...exposure, jpeg: await simulator.renderJpeg({ startMs, ...exposure }) };
+}

@@ -1,0 +1,3 @@
+import type { DevContext, SeededCamera } from '../dev-context.ts';
+
+export async function seedNights(_dev: DevContext, _cameras: SeededCamera[]): Promise<void> {}
