@@ -40,6 +40,8 @@ export const heartbeatSchema = boardStatusSchema.extend({
   hasSensorFault: z.boolean(),
   /** Air temperature minus dew point. */
   dewPointSpreadC: z.number().nullable(),
+  /** Null where the camera cannot measure the illuminance. */
+  isNightMode: z.boolean().nullable(),
   /** Null while subframes arrive. */
   captureStall: z
     .object({ durationMs: z.number().nonnegative(), cause: captureFailureSchema.nullable() })
@@ -59,8 +61,6 @@ export const imageUploadSchema = z
     /** Exposure of one subframe. */
     exposureMs: z.number().positive().nullable(),
     gain: z.number().positive().nullable(),
-    /** Null where the camera cannot measure the illuminance. */
-    isNight: z.boolean().nullable(),
     report: frameReportSchema,
     sensors: sensorValuesSchema,
   })

@@ -18,6 +18,7 @@ export const HEALTH_ISSUE_CHECKS = {
   CLOCK_OFFSET: 'clock',
   CLOCK_HOURS_OFFSET: 'clock',
   LONGITUDE_FLIPPED: 'alignment',
+  LATITUDE_FLIPPED: 'alignment',
   CAMERA_MOVED: 'alignment',
   SENSOR_FAILED: 'sensor',
   DEW_HEATER_FAILED: 'heater',
@@ -41,7 +42,10 @@ export const healthSchema = z.object({
   lastUploadAt: timestampSchema.nullable(),
   /** Null without a heater. */
   dewHeaterOn: z.boolean().nullable(),
+  /** Within the last hour. */
   isUndervoltage: z.boolean().nullable(),
+  isNightMode: z.boolean().nullable(),
+  isCalibrated: z.boolean(),
   /** Camera clock minus server clock. */
   clockOffsetMs: z.number().nullable(),
   queuedUploadCount: z.int().nullable(),

@@ -76,9 +76,9 @@ export class CameraSession {
     this.tasks = {
       upload: this.startTask('upload', RETRY_INTERVAL_MS, () => this.uploader.drainQueue()),
       heartbeat: this.startTask('heartbeat', HEARTBEAT_INTERVAL_MS, () => this.sendHeartbeat()),
-      watchdog: this.startTask('watchdog', WATCHDOG_INTERVAL_MS, () =>
-        this.captureLoop.restartStalledStream(),
-      ),
+      watchdog: this.startTask('watchdog', WATCHDOG_INTERVAL_MS, async () => {
+        if (this.captureLoop.restartStalledStream()) await this.flushCapture();
+      }),
     };
     this.loops = [this.captureLoop.runUntilAborted(signal), this.poller.runUntilAborted(signal)];
     startReceivers({ config: config.receivers, client, clock, logger, getSite, signal });
@@ -109,12 +109,11 @@ export class CameraSession {
     return new CaptureLoop({
       ...this.options,
       getSettings: () => settingsStore.readSettings().values,
-      onStack: (stack, isNight) =>
+      onStack: (stack) =>
         this.pipeline.submitStack(stack, {
           site: getSite(),
           toggles: settingsStore.readSettings().values,
           sensors: environment.getSensorValues(),
-          isNight,
         }),
     });
   }
@@ -140,7 +139,7 @@ export class CameraSession {
         clockOffsetMs: await measureClockOffsetMs(this.client, clock),
         diskFreeMb: Math.floor(freeBytes / 1024 ** 2),
         ...environment.getStatus(),
-        captureStall: this.captureLoop.getStall(),
+        ...this.captureLoop.getStatus(),
         queuedUploadCount: this.queue.fileCount,
         uploadErrorCode: this.uploader.lastErrorCode,
       },

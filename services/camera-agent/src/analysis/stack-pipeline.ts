@@ -26,7 +26,6 @@ export interface StackConditions {
   site: Site;
   toggles: DetectionToggles;
   sensors: SensorValues;
-  isNight: boolean | null;
 }
 
 /** Analyzes stacks in order and writes the results to the upload queue. */
@@ -71,7 +70,7 @@ export class StackPipeline {
 
   private async processStack(
     { mean, peakStack, window, exposure }: CapturedStack,
-    { site, toggles, sensors, isNight }: StackConditions,
+    { site, toggles, sensors }: StackConditions,
   ): Promise<void> {
     const { analyzer, stateFile, queue, logger } = this.options;
     const takenAt = formatTimestamp(window.startMs);
@@ -92,7 +91,7 @@ export class StackPipeline {
     });
     if (errorMessage) logger.error({ takenAt, errorMessage }, 'Analysis failed');
     const endAt = formatTimestamp(window.endMs);
-    await queue.addImage({ takenAt, endAt, exposureMs, gain, isNight, report, sensors }, jpeg);
+    await queue.addImage({ takenAt, endAt, exposureMs, gain, report, sensors }, jpeg);
     await this.queueDetections(detections);
   }
 

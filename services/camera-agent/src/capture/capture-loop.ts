@@ -23,7 +23,7 @@ export interface CaptureLoopOptions {
   logger: Logger;
   getSettings: () => SettingValues;
   /** Must return at once: the stream is not read while it runs. */
-  onStack: (stack: CapturedStack, isNight: boolean | null) => void;
+  onStack: (stack: CapturedStack) => void;
 }
 
 /** Reads the subframe stream into stacks, controls the exposure and restarts a failed stream. */
@@ -56,16 +56,22 @@ export class CaptureLoop {
     }
   }
 
-  restartStalledStream(): void {
-    if (this.options.clock.getTimeMs() - this.lastActivityMs < this.getStallTimeoutMs()) return;
+  /** Returns whether the stream had stalled. */
+  restartStalledStream(): boolean {
+    if (this.options.clock.getTimeMs() - this.lastActivityMs < this.getStallTimeoutMs())
+      return false;
     this.options.logger.warn('No subframe within the stall timeout; restarting the stream');
     this.streamAbort.abort();
+    return true;
   }
 
-  getStall(): Heartbeat['captureStall'] {
+  getStatus(): Pick<Heartbeat, 'captureStall' | 'isNightMode'> {
     const durationMs = Math.max(0, this.options.clock.getTimeMs() - this.lastSubframeMs);
     const isStalled = this.lastFailure !== null || durationMs >= this.getStallTimeoutMs();
-    return isStalled ? { durationMs, cause: this.lastFailure } : null;
+    return {
+      captureStall: isStalled ? { durationMs, cause: this.lastFailure } : null,
+      isNightMode: this.controller.isNight,
+    };
   }
 
   /** Finishes the open stack, if any. The exposure changes only here, between two stacks. */
@@ -73,7 +79,7 @@ export class CaptureLoop {
     const stack = this.builder.finishStack();
     if (!stack) return;
     this.controller.updateExposure(this.options.getSettings());
-    this.options.onStack(stack, this.controller.isNight);
+    this.options.onStack(stack);
   }
 
   private getStallTimeoutMs(): number {

@@ -16,8 +16,8 @@ import {
 /** The queue leaves the smaller of these two free for the operating system. */
 const DISK_RESERVE_FRACTION = 0.05;
 const DISK_RESERVE_BYTES = 1024 ** 3;
-/** A detection may be reported a few stacks after its own, so the last frames are not yet plain. */
-const PROTECTED_FRAME_COUNT = 3;
+/** A detection may be reported 20 stacks after its own, so the last frames are not yet plain. */
+export const PROTECTED_FRAME_COUNT = 21;
 
 export interface UploadQueueOptions {
   directory: string;

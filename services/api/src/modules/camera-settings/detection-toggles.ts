@@ -1,6 +1,7 @@
-import type { DetectionToggles } from '@nightdome/contracts';
+import { type DetectionToggles, detectionTogglesSchema } from '@nightdome/contracts';
 import type { ServerContext } from '../../context.ts';
+import { getSettings } from './settings-store.ts';
 
-export function getDetectionToggles(_context: ServerContext, _cameraId: string): DetectionToggles {
-  return { detectMeteors: true, detectAurora: true, detectLightning: true };
+export function getDetectionToggles(context: ServerContext, cameraId: string): DetectionToggles {
+  return detectionTogglesSchema.parse(getSettings(context, cameraId).values);
 }
