@@ -8,7 +8,7 @@ import { latitudeSchema, longitudeSchema } from './sites.ts';
 /** A path covers at most this time before and after the reply's `at`. */
 export const OVERFLIGHT_HISTORY_MS = 60 * SECOND_MS;
 export const OVERFLIGHT_FORECAST_MS = 120 * SECOND_MS;
-export const MAX_RECEIVER_POSITION_COUNT = 2000;
+export const MAX_RECEIVER_POSITION_COUNT = 500;
 
 export const receiverKindSchema = z.enum(['aircraft', 'balloon']);
 export type ReceiverKind = z.infer<typeof receiverKindSchema>;
