@@ -1,0 +1,67 @@
+import {
+  getElementsStatus,
+  getTonightInterval,
+  getTwilightTimes,
+  type ObservedStreak,
+} from '@nightdome/astronomy';
+import {
+  formatTimestamp,
+  type SatelliteOverview,
+  type Site,
+  siteSchema,
+} from '@nightdome/contracts';
+import type { ServerContext } from '../../context.ts';
+import { serializeTwilight } from '../sites/local-time.ts';
+import type { OverheadResult } from './worker-tasks.ts';
+
+const ORBITS_LANE = 'orbits';
+const EMPTY_OVERHEAD_RESULT: OverheadResult = {
+  elements: getElementsStatus([], 0),
+  aboveHorizonCount: 0,
+  overhead: [],
+};
+
+/** Brings the worker's catalog up to date. Returns false when no directory is configured. */
+export async function reloadElements({ config, workers, logger }: ServerContext): Promise<boolean> {
+  const directory = config.orbitalElementsDirectory;
+  if (!directory) return false;
+  for (const rejection of await workers.runTask(ORBITS_LANE, 'reloadOrbitalElements', directory)) {
+    logger.warn(rejection, 'Cannot load orbital elements; the previous ones stay in use');
+  }
+  return true;
+}
+
+export async function getOverheadSatellites(
+  context: ServerContext,
+  site: Site,
+  timeMs: number,
+): Promise<OverheadResult> {
+  if (!(await reloadElements(context))) return EMPTY_OVERHEAD_RESULT;
+  const input = { site: siteSchema.parse(site), timeMs };
+  return context.workers.runTask(ORBITS_LANE, 'findOverheadSatellites', input);
+}
+
+export async function getSatelliteOverview(
+  context: ServerContext,
+  site: Site,
+): Promise<SatelliteOverview> {
+  const timeMs = context.clock.getTimeMs();
+  const twilight = getTwilightTimes(site, getTonightInterval(site, timeMs));
+  const input = { site: siteSchema.parse(site), timeMs, darkness: twilight.darkness };
+  const overview = (await reloadElements(context))
+    ? await context.workers.runTask(ORBITS_LANE, 'buildSatelliteOverview', input)
+    : { ...EMPTY_OVERHEAD_RESULT, passes: [], groundTracks: [] };
+  return { at: formatTimestamp(timeMs), ...serializeTwilight(twilight), ...overview };
+}
+
+/** The name of the satellite that drew `streak`. See `StreakMatcher` for `isOtherClass`. */
+export async function findSatelliteName(
+  context: ServerContext,
+  site: Site,
+  streak: ObservedStreak,
+  isOtherClass: boolean,
+): Promise<string | null> {
+  if (!(await reloadElements(context))) return null;
+  const input = { site: siteSchema.parse(site), streak, isOtherClass };
+  return context.workers.runTask(ORBITS_LANE, 'findStreakSatelliteName', input);
+}

@@ -1,0 +1,64 @@
+import {
+  convertEnuToHorizontal,
+  createSunEphemeris,
+  filterByElementAge,
+  getBrightestPossibleMagnitude,
+  getEnuOffsetKm,
+  type PassVisibility,
+  type PredictedPass,
+  predictSatellitePasses,
+  sampleOrbitPath,
+  type Satellite,
+  serializePass,
+  type TimeInterval,
+} from '@nightdome/astronomy';
+import { formatTimestamp, type Site, type VisiblePass } from '@nightdome/contracts';
+
+/** The faintest moving object that the eye finds under a suburban sky. */
+const MAX_PASS_MAG = 4.5;
+const MAX_PASS_COUNT = 50;
+const SKY_PATH_STEP_COUNT = 20;
+
+type SunlitPass = PredictedPass & { visibility: PassVisibility };
+
+function isBrightEnough(pass: PredictedPass): pass is SunlitPass {
+  return pass.visibility !== null && pass.visibility.brightestMag <= MAX_PASS_MAG;
+}
+
+function sampleSkyPath(pass: PredictedPass, site: Site): VisiblePass['skyPath'] {
+  return sampleOrbitPath(pass.satellite.orbit, {
+    interval: pass,
+    originMs: pass.startMs,
+    getSunEcef: createSunEphemeris(),
+    maxStepMs: Math.ceil((pass.endMs - pass.startMs) / SKY_PATH_STEP_COUNT),
+  }).map(({ positionEcefKm, isEclipsed }) => {
+    const direction = convertEnuToHorizontal(getEnuOffsetKm(site, positionEcefKm));
+    return {
+      azimuthDeg: Number(direction.azimuthDeg.toFixed(1)),
+      altitudeDeg: Number(direction.altitudeDeg.toFixed(1)),
+      isEclipsed,
+    };
+  });
+}
+
+/** The brightest passes that a person at `site` can see during `darkness`, in order of rising. */
+export function listVisiblePasses(
+  satellites: readonly Satellite[],
+  site: Site,
+  darkness: TimeInterval,
+): VisiblePass[] {
+  const candidates = filterByElementAge(satellites, darkness.startMs).filter(
+    (satellite) => getBrightestPossibleMagnitude(satellite) <= MAX_PASS_MAG,
+  );
+  return predictSatellitePasses(candidates, site, darkness)
+    .filter(isBrightEnough)
+    .sort((a, b) => a.visibility.brightestMag - b.visibility.brightestMag)
+    .slice(0, MAX_PASS_COUNT)
+    .sort((a, b) => a.startMs - b.startMs)
+    .map((pass) => ({
+      ...serializePass(pass),
+      visibleStartAt: formatTimestamp(pass.visibility.startMs),
+      visibleEndAt: formatTimestamp(pass.visibility.endMs),
+      skyPath: sampleSkyPath(pass, site),
+    }));
+}
