@@ -234,6 +234,13 @@ CREATE TABLE `enrollment_tokens` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `enrollment_tokens_tokenHash_unique` ON `enrollment_tokens` (`token_hash`);--> statement-breakpoint
+CREATE TABLE `latest_reports` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`measured_at_ms` integer NOT NULL,
+	`report` text NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `image_sources` (
 	`camera_id` text PRIMARY KEY NOT NULL,
 	`next_poll_at_ms` integer NOT NULL,
