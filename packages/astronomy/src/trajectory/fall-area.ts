@@ -33,7 +33,7 @@ const COVERAGE_SIGMAS = 2;
 /** Allows for lift, lateral speed from fragmentation and errors of a wind model. */
 const BASE_MARGIN_KM = 1;
 /** Typical drift of a meteorite in the wind. */
-const UNKNOWN_WIND_MARGIN_KM = 5;
+export const UNKNOWN_WIND_MARGIN_KM = 5;
 const MARGIN_VERTEX_COUNT = 24;
 
 export interface FallConditions extends Omit<TerminalState, 'speedKmS'> {

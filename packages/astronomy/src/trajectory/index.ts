@@ -8,7 +8,7 @@ export {
 } from './dark-flight.ts';
 export { parseEcsv } from './ecsv-reader.ts';
 export { formatEcsv, formatEcsvFileName } from './ecsv-writer.ts';
-export { MAX_FALL_END_HEIGHT_KM, predictFall } from './fall-area.ts';
+export { MAX_FALL_END_HEIGHT_KM, predictFall, UNKNOWN_WIND_MARGIN_KM } from './fall-area.ts';
 export type { MeteorObservation, ObservedPoint } from './observation.ts';
 export {
   solveTrajectory,

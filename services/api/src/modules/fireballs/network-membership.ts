@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import type { EventRow } from '../events/tables.ts';
+import { getSkyNow } from '../sky-now/sky-now-store.ts';
 import { findContribution, isMeteorEvent } from './contributions.ts';
 import { enqueueCorrelation, MAX_EVENT_INTERVAL_MS } from './correlate-event-job.ts';
 import { createContributorCondition } from './fireball-queries.ts';
@@ -11,8 +12,8 @@ import { fireballs, networkObservations } from './tables.ts';
 /** Typical of an all-sky lens; applies when a detection arrives before its camera's first report. */
 const DEFAULT_CALIBRATION_RMS_DEG = 0.1;
 
-export function getCalibrationRmsDeg(_context: ServerContext, _camera: CameraRow): number {
-  return DEFAULT_CALIBRATION_RMS_DEG;
+export function getCalibrationRmsDeg({ database }: ServerContext, camera: CameraRow): number {
+  return getSkyNow(database, camera).calibration?.rmsDeg ?? DEFAULT_CALIBRATION_RMS_DEG;
 }
 
 function hasReliableTime(camera: CameraRow, event: EventRow): boolean {
