@@ -22,6 +22,7 @@ import { type InboxMessage, startMailInbox } from './stand-ins/mail-inbox.ts';
 
 const DEMO_EMAIL = 'demo@nightdome.example';
 const DEFAULT_PORT = 3000;
+const DEFAULT_DATA_DIRECTORY = path.join(import.meta.dirname, '.data');
 
 function printMessage({ to, subject, signInCode }: InboxMessage): void {
   console.log(signInCode ? `Sign-in code for ${to}: ${signInCode}` : `Mail to ${to}: ${subject}`);
@@ -88,22 +89,7 @@ async function seedHistory(dev: DevContext, cameras: LiveCamera[]): Promise<void
   if (results.every(Boolean) && !dev.signal.aborted) console.log('Sample history is seeded.');
 }
 
-const dataDirectory = path.resolve(
-  process.env.DEV_DATA_DIRECTORY || path.join(import.meta.dirname, '.data'),
-);
-const lock = lockDataDirectory(dataDirectory);
-if (!lock) {
-  console.error(
-    `Another development server uses ${dataDirectory}. Stop it, or set DEV_DATA_DIRECTORY.`,
-  );
-  process.exit(1);
-}
-addCleanup(() => lock.close());
-
-const listener = await startHttpListener(undefined, Number(process.env.PORT || DEFAULT_PORT));
-addCleanup(listener.close);
-
-async function startApp(): Promise<express.Express> {
+async function startApp(listener: HttpListener, dataDirectory: string): Promise<express.Express> {
   const [vite, inbox] = await Promise.all([startVite(listener), startMailInbox(printMessage)]);
   addCleanup(() => Promise.all([vite.close(), inbox.close()]));
   const dev = await startServer(listener.url, inbox.smtpUrl, dataDirectory);
@@ -123,10 +109,32 @@ async function startApp(): Promise<express.Express> {
     .use(dev.server.app);
 }
 
-// Requests that arrive during start-up wait for the app.
-const appPromise = startApp();
-listener.httpServer.on('request', async (request, response) =>
-  (await appPromise)(request, response),
-);
-await appPromise;
-printInstructions(listener.url);
+async function startDevelopment(dataDirectory: string, preferredPort: number): Promise<void> {
+  const listener = await startHttpListener(undefined, preferredPort);
+  addCleanup(listener.close);
+  // Requests that arrive during start-up wait for the app.
+  const app = startApp(listener, dataDirectory);
+  listener.httpServer.on('request', async (request, response) => (await app)(request, response));
+  await app;
+  printInstructions(listener.url);
+}
+
+const dataDirectory = path.resolve(process.env.DEV_DATA_DIRECTORY || DEFAULT_DATA_DIRECTORY);
+const lock = lockDataDirectory(dataDirectory);
+if (!lock) {
+  console.error(
+    `Another development server uses ${dataDirectory}. Stop it, or set DEV_DATA_DIRECTORY.`,
+  );
+  process.exit(1);
+}
+addCleanup(() => lock.close());
+
+try {
+  await startDevelopment(dataDirectory, Number(process.env.PORT || DEFAULT_PORT));
+} catch (error) {
+  if (!shutdownSignal.aborted) {
+    console.error(error);
+    console.error(`\nStart-up failed. If ${dataDirectory} has another database schema, delete it.`);
+    process.exit(1);
+  }
+}

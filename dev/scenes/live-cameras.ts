@@ -44,13 +44,14 @@ async function startPushingCamera(dev: DevContext, scene: Scene): Promise<LiveCa
     cameraId: row.id,
     clock: dev.server.context.clock,
   });
-  let registration: Promise<void> | undefined;
+  let isRegistered = false;
   return {
     scene,
     row,
     sourceUrl: null,
     async publishFrame(frame) {
-      await (registration ??= client.pushCamera(scene.site));
+      if (!isRegistered) await client.pushCamera(scene.site);
+      isRegistered = true;
       await client.pushImage(frame);
     },
   };

@@ -11,6 +11,8 @@ import type { Scene } from './scenes.ts';
 import { getSceneWeather } from './weather.ts';
 
 const MAX_EXPOSURE_MS = 25 * SECOND_MS;
+/** At their real magnitudes, few satellites leave a visible trail in frames this small. */
+const SATELLITE_BRIGHTENING_MAG = 2;
 
 export interface SceneFrameRequest {
   scene: Scene;
@@ -19,6 +21,14 @@ export interface SceneFrameRequest {
 }
 
 const simulatorsBySceneName = new Map<string, SkySimulator>();
+
+function brightenSatellite(satellite: MovingSource): MovingSource {
+  return {
+    ...satellite,
+    getMagnitude: (timeMs, site) =>
+      satellite.getMagnitude(timeMs, site) - SATELLITE_BRIGHTENING_MAG,
+  };
+}
 
 export function createSceneSimulator(
   scene: Scene,
@@ -38,7 +48,9 @@ export function createSceneSimulator(
     },
     transients: (interval) => [
       ...listSceneEvents(scene, interval),
-      ...satellites.filter((satellite) => satellite.getTrueEnu(interval.startMs, site)[2] > 0),
+      ...satellites
+        .filter((satellite) => satellite.getTrueEnu(interval.startMs, site)[2] > 0)
+        .map(brightenSatellite),
     ],
   });
 }
@@ -51,7 +63,7 @@ export async function renderSceneFrame({
 }: SceneFrameRequest): Promise<Exposure & { jpeg: Uint8Array }> {
   const simulator =
     simulatorsBySceneName.get(scene.name) ??
-    createSceneSimulator(scene, await loadSatelliteSources(elementsDirectory));
+    createSceneSimulator(scene, loadSatelliteSources(elementsDirectory));
   simulatorsBySceneName.set(scene.name, simulator);
   const exposure = simulator.getExposure(startMs, MAX_EXPOSURE_MS);
   return { ...exposure, jpeg: await simulator.renderJpeg({ startMs, ...exposure }) };

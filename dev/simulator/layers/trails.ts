@@ -25,10 +25,11 @@ export function sampleTrail(
   const samples: PointSample[] = [];
   const endMs = Math.min(source.endMs, exposure.endMs);
   let fromMs = Math.max(source.startMs, exposure.startMs);
-  let stepIndex = Math.floor((fromMs - source.startMs) / source.stepMs);
+  const originMs = Number.isFinite(source.startMs) ? source.startMs : 0;
+  let stepIndex = Math.floor((fromMs - originMs) / source.stepMs);
   let fromEnu = normalizeVector(source.getTrueEnu(fromMs, site));
   while (fromMs < endMs) {
-    const toMs = Math.min(endMs, source.startMs + ++stepIndex * source.stepMs);
+    const toMs = Math.min(endMs, originMs + ++stepIndex * source.stepMs);
     const toEnu = normalizeVector(source.getTrueEnu(toMs, site));
     const chord = subtractVectors(toEnu, fromEnu);
     const lengthPx = getVectorLength(chord) * lens.focalPx;
