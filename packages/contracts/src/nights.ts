@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { eventTypeSchema } from './detections.ts';
 import {
   createPageSchema,
   dateSchema,
@@ -9,6 +10,8 @@ import {
 } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 import { twilightSchema } from './sites.ts';
+
+export const KEOGRAM_THUMBNAIL_SIZE = { width: 1080, height: 270 };
 
 /** Why a frame is in none of the products. */
 export const skipReasonSchema = z.enum([
@@ -35,13 +38,15 @@ export const nightSchema = z.object({
   cameraId: idSchema,
   /** Local date of the evening. */
   date: dateSchema,
+  /** Solar noon to solar noon. */
+  ...timeRangeSchema.shape,
   timelapseUrl: z.string().nullable(),
   keogramUrl: z.string().nullable(),
   startrailsUrl: z.string().nullable(),
   /** The keogram at a reduced size and without its hour marks. */
   keogramThumbUrl: z.string().nullable(),
   startrailsThumbUrl: z.string().nullable(),
-  /** Images from solar noon to solar noon. */
+  /** Includes daytime images. */
   imageCount: z.int(),
   meteorCount: z.int(),
   hasAurora: z.boolean(),
@@ -80,6 +85,13 @@ export const stripImageSchema = z.object({
 });
 export type StripImage = z.infer<typeof stripImageSchema>;
 
+const eventMarkSchema = z.object({
+  id: idSchema,
+  type: eventTypeSchema,
+  frameTakenAt: timestampSchema,
+});
+export type EventMark = z.infer<typeof eventMarkSchema>;
+
 export const nightDetailSchema = nightSchema.extend({
   /** Null, like `report`, until the products are first built. */
   timeline: nightTimelineSchema.nullable(),
@@ -88,6 +100,8 @@ export const nightDetailSchema = nightSchema.extend({
   aspectRatio: z.number().nullable(),
   /** Evenly spaced frames in time order. Their thumbnails outlive the retention period. */
   strip: z.array(stripImageSchema),
+  /** The meteors, aurora and lightning on the time axis, in time order. */
+  eventMarks: z.array(eventMarkSchema),
   /** True once retention has removed the full-size frames. */
   isPurged: z.boolean(),
 });

@@ -1,4 +1,5 @@
 import type { TimeInterval } from '@nightdome/astronomy';
+import { KEOGRAM_THUMBNAIL_SIZE } from '@nightdome/contracts';
 import { createFramePipeline } from '../frames/encode-frame.ts';
 import type { Frame } from '../frames/frame.ts';
 import type { FrameRecord } from './frame-log.ts';
@@ -8,7 +9,6 @@ const COLUMN_HEIGHT_PX = 720;
 const COLUMN_BYTES = COLUMN_HEIGHT_PX * 3;
 const MIN_WIDTH_PX = 1920;
 const MAX_WIDTH_PX = 4096;
-const THUMBNAIL_SIZE = { width: 1080, height: 240 };
 
 /** The vertical line through the centre of `displayFrame`, averaged over square areas, as RGB. */
 export function extractKeogramColumn({ width, height, channelCount, pixels }: Frame): Uint8Array {
@@ -72,7 +72,7 @@ export function encodeKeogram(
 
 export function encodeKeogramThumbnail(keogram: Frame): Promise<Buffer> {
   return createFramePipeline(keogram)
-    .resize({ ...THUMBNAIL_SIZE, fit: 'fill' })
+    .resize({ ...KEOGRAM_THUMBNAIL_SIZE, fit: 'fill' })
     .jpeg({ quality: 88 })
     .toBuffer();
 }

@@ -1,6 +1,83 @@
+import { EventEmitter } from 'node:events';
+import { existsSync, mkdirSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
+import { systemClock } from '@nightdome/contracts';
+import { and, count, eq } from 'drizzle-orm';
+import { parseStorageConfig } from '../config.ts';
+import type { ServerContext } from '../context.ts';
+import { getDatabasePath, openDatabase } from '../database/open-database.ts';
+import { acquireRunnerLock } from '../jobs/runner-lock.ts';
+import { findActiveCamera } from '../modules/cameras/camera-queries.ts';
+import { images } from '../modules/images/tables.ts';
+import { getTemporaryDirectory } from '../modules/media/media-files.ts';
+import { importArchive, type ImportResult } from '../modules/nights/archive/import-archive.ts';
+import {
+  createProgressPrinter,
+  printScanSummary,
+} from '../modules/nights/archive/progress-output.ts';
+import { scanArchive } from '../modules/nights/archive/scan-archive.ts';
+import { recordNightImage } from '../modules/nights/build-triggers.ts';
+
+/** Keeping pace with the server lets retention purge old nights while the import goes on. */
+const MAX_PENDING_IMAGE_COUNT = 500;
+const BACKLOG_CHECK_FRAME_COUNT = 50;
+const BACKLOG_CHECK_INTERVAL_MS = 500;
+
+/** The part of the context that ingestion uses. The command runs no job, so it needs no secret. */
+function openIngestContext(): ServerContext {
+  const config = parseStorageConfig(process.env);
+  const { dataDirectory } = config;
+  if (!existsSync(getDatabasePath(dataDirectory))) {
+    throw new Error(`DATA_DIRECTORY ${dataDirectory} contains no Nightdome database`);
+  }
+  mkdirSync(getTemporaryDirectory(dataDirectory), { recursive: true });
+  const database = openDatabase(dataDirectory);
+  const context = {
+    config,
+    database,
+    clock: systemClock,
+    events: new EventEmitter(),
+  } as ServerContext;
+  context.events.on('frameSkipped', ({ image }) => recordNightImage(context, image));
+  return context;
+}
+
+function isServerRunning({ config }: ServerContext): boolean {
+  const lock = acquireRunnerLock(config.dataDirectory);
+  lock?.close();
+  return lock === null;
+}
+
+async function waitForServerBacklog(context: ServerContext, cameraId: string): Promise<void> {
+  const query = context.database
+    .select({ pendingCount: count() })
+    .from(images)
+    .where(and(eq(images.cameraId, cameraId), eq(images.state, 'pending')));
+  while (query.all()[0].pendingCount > MAX_PENDING_IMAGE_COUNT && isServerRunning(context)) {
+    await setTimeout(BACKLOG_CHECK_INTERVAL_MS);
+  }
+}
+
 export async function importImages(
-  _directory: string,
-  _options: { cameraId: string },
-): Promise<unknown> {
-  throw new Error('Not implemented');
+  directory: string,
+  { cameraId }: { cameraId: string },
+): Promise<ImportResult> {
+  const context = openIngestContext();
+  try {
+    const camera = findActiveCamera(context, cameraId);
+    if (!camera) throw new Error(`No camera has the id "${cameraId}"`);
+    const archive = await scanArchive(directory, camera.timeZone);
+    printScanSummary(archive, camera.timeZone);
+    const printProgress = createProgressPrinter('Imported');
+    const result = await importArchive(context, camera, archive, async (doneCount, totalCount) => {
+      printProgress(doneCount, totalCount);
+      if (doneCount % BACKLOG_CHECK_FRAME_COUNT === 0)
+        await waitForServerBacklog(context, cameraId);
+    });
+    const when = isServerRunning(context) ? 'in the background' : 'when it next starts';
+    console.error(`The server builds the nights ${when}`);
+    return result;
+  } finally {
+    context.database.$client.close();
+  }
 }

@@ -1,5 +1,12 @@
-import { formatTimestamp, type Night, type NightDetail, SECOND_MS } from '@nightdome/contracts';
-import { and, count, eq, inArray } from 'drizzle-orm';
+import {
+  type EventMark,
+  formatTimestamp,
+  type Night,
+  type NightDetail,
+  type NightTimeline,
+  SECOND_MS,
+} from '@nightdome/contracts';
+import { and, between, count, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { events } from '../events/tables.ts';
 import { createMediaKey } from '../media/media-files.ts';
@@ -48,6 +55,8 @@ export function serializeNight(
     id,
     cameraId,
     date,
+    startAt: formatTimestamp(night.startMs),
+    endAt: formatTimestamp(night.endMs),
     timelapseUrl: urls && !timelapseFailure ? urls.timelapse : null,
     keogramUrl: urls?.keogram ?? null,
     startrailsUrl: urls?.startrails ?? null,
@@ -65,6 +74,35 @@ export function serializeNight(
       buildDueAtMs !== null && buildDueAtMs <= context.clock.getTimeMs() + UPDATE_NOTICE_MS,
     timelapseFailure,
   };
+}
+
+function listEventMarks(
+  { database }: ServerContext,
+  nightId: string,
+  timeline: NightTimeline,
+): EventMark[] {
+  return database
+    .select({ id: events.id, type: events.type, frameTakenAtMs: events.frameTakenAtMs })
+    .from(events)
+    .where(
+      and(
+        eq(events.nightId, nightId),
+        eq(events.isDismissed, false),
+        inArray(events.type, ['meteor', 'aurora', 'lightning']),
+        between(
+          events.frameTakenAtMs,
+          Date.parse(timeline.startAt),
+          Date.parse(timeline.endAt) - 1,
+        ),
+      ),
+    )
+    .orderBy(events.frameTakenAtMs)
+    .all()
+    .map(({ id, type, frameTakenAtMs }) => ({
+      id,
+      type,
+      frameTakenAt: formatTimestamp(frameTakenAtMs),
+    }));
 }
 
 export function serializeNightDetail(context: ServerContext, night: NightRow): NightDetail {
@@ -85,6 +123,7 @@ export function serializeNightDetail(context: ServerContext, night: NightRow): N
     report,
     aspectRatio,
     strip: strip.map((image) => ({ ...image, thumbUrl: createThumbnailUrl(image.id) })),
+    eventMarks: timeline ? listEventMarks(context, night.id, timeline) : [],
     isPurged: night.isPurged,
   };
 }

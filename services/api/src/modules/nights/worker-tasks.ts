@@ -18,8 +18,6 @@ import {
   type NightLocation,
 } from './night-files.ts';
 
-export type NightFrameResult = null;
-
 interface BuildTask extends Omit<NightProductsRequest, 'outputPaths' | 'onProgress'> {
   night: NightLocation;
   site: Site;
@@ -34,13 +32,10 @@ function getWorkspace(night: NightLocation, site: Site): ProductWorkspace {
 /** Called in the camera's worker thread for each night frame. */
 export async function addFrameToNight(
   { image, site }: FrameTask,
-  _frame: Frame,
   displayFrame: Frame,
-  _report: unknown,
-): Promise<NightFrameResult> {
+): Promise<void> {
   const workspace = getWorkspace({ cameraId: image.cameraId, date: image.nightDate }, site);
   await addProductFrame(workspace, image, displayFrame);
-  return null;
 }
 
 async function buildProducts({
