@@ -1,0 +1,22 @@
+export const appSettings = {
+  title: 'App settings',
+  accountGroup: 'Account',
+  displayName: 'Display name',
+  email: 'Email',
+  server: 'Server',
+  displayGroup: 'Display',
+  redLight: 'Red-light mode',
+  redLightCaption: 'Turns the whole app red, so your eyes stay adapted to the dark',
+  units: 'Units',
+  metric: 'Metric',
+  metricCaption: '°C, metres, kilometres',
+  imperial: 'Imperial',
+  imperialCaption: '°F, feet, miles',
+  signOut: 'Sign out',
+  signOutCaption: 'Also removes the saved pictures from this device',
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'Your cameras, images and readings are removed for good. Fireballs keep your contributions, without your name or location.',
+  deleteConfirm: 'Delete for good',
+};

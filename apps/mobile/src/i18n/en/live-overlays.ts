@@ -1,0 +1,3 @@
+export const liveOverlays = {
+  title: 'Overlays',
+};

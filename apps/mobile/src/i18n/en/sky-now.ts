@@ -1,0 +1,3 @@
+export const skyNow = {
+  title: 'Sky now',
+};

@@ -1,0 +1,3 @@
+export const skyView = {
+  title: 'Sky view',
+};

@@ -1,0 +1,4 @@
+export interface Clipboard {
+  /** Resolves to false when the platform refuses. */
+  copyText(text: string): Promise<boolean>;
+}

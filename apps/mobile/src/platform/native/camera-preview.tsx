@@ -1,0 +1,3 @@
+import type { CameraPreview } from '../camera-preview.ts';
+
+export const nativeCameraPreview: CameraPreview = () => null;

@@ -1,0 +1,3 @@
+import type { LocalNotifier } from '../local-notifier.ts';
+
+export const nativeLocalNotifier: LocalNotifier = {};

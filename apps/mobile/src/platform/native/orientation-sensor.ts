@@ -1,0 +1,3 @@
+import type { OrientationSensor } from '../orientation-sensor.ts';
+
+export const nativeOrientationSensor: OrientationSensor = {};

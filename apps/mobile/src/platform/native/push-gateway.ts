@@ -1,0 +1,3 @@
+import type { PushGateway } from '../push-gateway.ts';
+
+export const nativePushGateway: PushGateway = {};

@@ -1,0 +1,76 @@
+import { SECOND_MS } from '@nightdome/contracts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.tsx';
+import { Card } from '../../components/Card.tsx';
+import { CopyRow } from '../../components/CopyRow.tsx';
+import { Group } from '../../components/Group.tsx';
+import { LeaveGuard } from '../../components/LeaveGuard.tsx';
+import { Notice } from '../../components/Notice.tsx';
+import { ProgressLabel } from '../../components/ProgressLabel.tsx';
+import { Row } from '../../components/Row.tsx';
+import { Screen } from '../../components/Screen.tsx';
+import { useCameras } from '../../hooks/useCameras.ts';
+import { resolveServerUrl } from '../../services/api-client.ts';
+import type { UploadCredentials } from './upload-credentials.ts';
+
+const POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+interface UploadSetupProps {
+  cameraId: string;
+  credentials: UploadCredentials;
+}
+
+/** Shows the SyncAPI settings for indi-allsky, then waits for the camera's first upload. */
+export function UploadSetup({ cameraId, credentials }: UploadSetupProps): ReactNode {
+  const { t } = useTranslation('translation', { keyPrefix: 'addCamera.upload' });
+  const navigation = useNavigation();
+  const cameras = useCameras({ pollIntervalMs: POLL_INTERVAL_MS });
+  const hasImage = Boolean(cameras.data?.items.find(({ id }) => id === cameraId)?.latestImage);
+  const uploadUrl = resolveServerUrl(`/ingest/indi-allsky/${cameraId}`);
+
+  const footer = hasImage ? (
+    <>
+      <Notice tone="good" title={t('received')} />
+      <Button
+        label={t('openLive')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Live' }, { pop: true })}
+      />
+    </>
+  ) : (
+    <Card>
+      <ProgressLabel label={t('waiting')} />
+    </Card>
+  );
+
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <Notice icon="key-outline" title={t('onceTitle')} message={t('onceMessage')} />
+      {uploadUrl.startsWith('http:') && (
+        <Notice tone="warning" title={t('httpsTitle')} message={t('httpsMessage')} />
+      )}
+      <Group title={t('valuesGroup')}>
+        <CopyRow label={t('url')} value={uploadUrl} />
+        <CopyRow label={t('user')} value={credentials.apiUser} />
+        <CopyRow label={t('key')} value={credentials.apiKey} />
+      </Group>
+      <Group title={t('settingsGroup')} footer={t('settingsFooter')}>
+        <Row title={t('enable')} value={t('on')} />
+        <Row title={t('afterS3')} value={t('off')} />
+        <Row title={t('emptyFile')} value={t('off')} />
+        <Row title={t('images')} value="1" />
+        <Row title={t('panoramas')} value="0" />
+      </Group>
+      <LeaveGuard
+        isActive={!hasImage}
+        texts={{
+          title: t('leaveTitle'),
+          message: t('leaveMessage'),
+          confirm: t('leave'),
+          keep: t('stay'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen.tsx';
+
+export function EventsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('events.title')} />;
+}

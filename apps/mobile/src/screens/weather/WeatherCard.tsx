@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SummaryCard } from '../../components/SummaryCard.tsx';
+import type { CameraCardProps } from '../live/slot-props.ts';
+
+export function WeatherCard(_props: CameraCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SummaryCard
+      title={t('weather.title')}
+      icon="weather-night-partly-cloudy"
+      value="–"
+      onPress={() => navigation.navigate('Weather')}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { LocalNotifier } from '@nightdome/mobile/platform/local-notifier.ts';
+
+export const browserLocalNotifier: LocalNotifier = {};

@@ -1,0 +1,3 @@
+import type { PushGateway } from '@nightdome/mobile/platform/push-gateway.ts';
+
+export const browserPushGateway: PushGateway = {};

@@ -1,0 +1,13 @@
+import type { PlatformServices } from '@nightdome/mobile/platform/platform-services.ts';
+import { createFakeCodeScanner } from './fakes/code-scanner.tsx';
+import { createFakeOrientationSensor } from './fakes/orientation-sensor.ts';
+import { createFakePushGateway } from './fakes/push-gateway.ts';
+
+export function addFakes(platform: PlatformServices): PlatformServices {
+  return {
+    ...platform,
+    CodeScanner: createFakeCodeScanner(platform.CodeScanner),
+    orientationSensor: createFakeOrientationSensor(platform.orientationSensor),
+    pushGateway: createFakePushGateway(platform.pushGateway),
+  };
+}

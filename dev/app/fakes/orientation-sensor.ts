@@ -1,0 +1,5 @@
+import type { OrientationSensor } from '@nightdome/mobile/platform/orientation-sensor.ts';
+
+export function createFakeOrientationSensor(realAdapter: OrientationSensor): OrientationSensor {
+  return realAdapter;
+}

@@ -1,0 +1,5 @@
+import type { PushGateway } from '@nightdome/mobile/platform/push-gateway.ts';
+
+export function createFakePushGateway(realAdapter: PushGateway): PushGateway {
+  return realAdapter;
+}
