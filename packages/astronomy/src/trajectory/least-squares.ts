@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { median, range } from 'd3-array';
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 
 /** Ratio of the standard deviation to the median absolute value of normal errors. */
@@ -16,6 +16,14 @@ export interface Equation {
 export interface LinearFit {
   coefficients: number[];
   covariance: Matrix;
+  /** The amount by which the fit lowers χ². */
+  explainedSquareSum: number;
+}
+
+export interface NormalEquations {
+  /** Lower triangle of the symmetric matrix. */
+  rows: Float64Array[];
+  rightSide: Float64Array;
 }
 
 export function sumProducts(a: readonly number[], b: readonly number[]): number {
@@ -24,24 +32,41 @@ export function sumProducts(a: readonly number[], b: readonly number[]): number 
   return total;
 }
 
-/** Weighted least squares. Returns null when `equations` do not determine every coefficient. */
-export function solveEquations(equations: Equation[]): LinearFit | null {
+export function accumulateEquations(equations: Equation[]): NormalEquations {
   const size = equations[0].terms.length;
-  const normalRows = Array.from({ length: size }, () => new Float64Array(size));
+  const rows = Array.from({ length: size }, () => new Float64Array(size));
   const rightSide = new Float64Array(size);
   for (const { terms, value, weight } of equations) {
     for (let row = 0; row < size; row++) {
-      rightSide[row] += terms[row] * value * weight;
-      for (let column = 0; column < size; column++) {
-        normalRows[row][column] += terms[row] * terms[column] * weight;
-      }
+      const weightedTerm = terms[row] * weight;
+      rightSide[row] += weightedTerm * value;
+      for (let column = 0; column <= row; column++)
+        rows[row][column] += weightedTerm * terms[column];
     }
   }
-  if (!normalRows.every((row) => row.every(Number.isFinite))) return null;
-  const decomposition = new CholeskyDecomposition(normalRows);
+  return { rows, rightSide };
+}
+
+/** Fits only the terms at `termIndices`. Returns null when they are not all determined. */
+export function solveNormalEquations(
+  normal: NormalEquations,
+  termIndices: number[],
+): LinearFit | null {
+  const rows = termIndices.map((a) =>
+    termIndices.map((b) => normal.rows[Math.max(a, b)][Math.min(a, b)]),
+  );
+  if (!rows.flat().every(Number.isFinite)) return null;
+  const decomposition = new CholeskyDecomposition(rows);
   if (!decomposition.isPositiveDefinite()) return null;
-  const covariance = decomposition.solve(Matrix.eye(size));
-  return { coefficients: covariance.mmul(Matrix.columnVector(rightSide)).to1DArray(), covariance };
+  const covariance = decomposition.solve(Matrix.eye(rows.length));
+  const rightSide = termIndices.map((index) => normal.rightSide[index]);
+  const coefficients = covariance.mmul(Matrix.columnVector(rightSide)).to1DArray();
+  return { coefficients, covariance, explainedSquareSum: sumProducts(coefficients, rightSide) };
+}
+
+/** Weighted least squares over all terms. */
+export function solveEquations(equations: Equation[]): LinearFit | null {
+  return solveNormalEquations(accumulateEquations(equations), range(equations[0].terms.length));
 }
 
 /** The weighted mean of `equations`, with their total weight. */

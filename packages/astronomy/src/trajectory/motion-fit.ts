@@ -13,12 +13,14 @@ import { cumsum, range, sum } from 'd3-array';
 import { getStandardDensityKgM3 } from './atmosphere.ts';
 import { interpolateTable } from './interpolation.ts';
 import {
+  accumulateEquations,
   averageEquations,
   eliminateOffset,
   type Equation,
   estimateRobustSigma,
   getOutlierWeight,
-  solveEquations,
+  type NormalEquations,
+  solveNormalEquations,
   sumProducts,
 } from './least-squares.ts';
 import { getLineHeightKm } from './line.ts';
@@ -107,29 +109,18 @@ function createTimeSeries(allSamples: PathSample[], basis: Basis): TimeSeries {
 
 /** Returns null when the terms in `subset` are undetermined or imply an acceleration. */
 function fitSubset(
-  equations: Equation[],
+  normal: NormalEquations,
   subset: number[],
-): (Model & { chiSquared: number }) | null {
-  const fit = solveEquations(
-    equations.map(({ terms, value, weight }) => ({
-      terms: subset.map((index) => terms[index]),
-      value,
-      weight,
-    })),
-  );
+): (Model & { logLikelihood: number }) | null {
+  const fit = solveNormalEquations(normal, subset);
   if (!fit?.coefficients.every((coefficient) => coefficient > 0)) return null;
-  const coefficients = AIR_MASS_EXPONENTS.map(
-    (_exponent, index) => fit.coefficients[subset.indexOf(index)] ?? 0,
-  );
-  const chiSquared = sum(
-    equations,
-    ({ terms, value, weight }) => weight * (value - sumProducts(terms, coefficients)) ** 2,
-  );
   return {
-    coefficients,
+    coefficients: AIR_MASS_EXPONENTS.map(
+      (_exponent, index) => fit.coefficients[subset.indexOf(index)] ?? 0,
+    ),
     initialVariance: fit.covariance.get(0, 0),
     finalVariance: fit.covariance.sum(),
-    chiSquared,
+    logLikelihood: fit.explainedSquareSum / 2,
   };
 }
 
@@ -144,13 +135,16 @@ function createDragPriors(meanSlowness: number): Equation[] {
 
 function fitAveragedModel(series: TimeSeries[]): Model | null {
   const equations = series.flatMap((entry) => eliminateOffset(entry.equations, Infinity));
-  const uniformModel = fitSubset(equations, [0]);
+  const uniformModel = fitSubset(accumulateEquations(equations), [0]);
   if (!uniformModel) return null;
-  equations.push(...createDragPriors(uniformModel.coefficients[0]));
-  const models = TERM_SUBSETS.flatMap((subset) => fitSubset(equations, subset) ?? []);
+  const normal = accumulateEquations([
+    ...equations,
+    ...createDragPriors(uniformModel.coefficients[0]),
+  ]);
+  const models = TERM_SUBSETS.flatMap((subset) => fitSubset(normal, subset) ?? []);
 
-  const minChiSquared = Math.min(...models.map(({ chiSquared }) => chiSquared));
-  const weights = models.map(({ chiSquared }) => Math.exp((minChiSquared - chiSquared) / 2));
+  const maxLogLikelihood = Math.max(...models.map(({ logLikelihood }) => logLikelihood));
+  const weights = models.map(({ logLikelihood }) => Math.exp(logLikelihood - maxLogLikelihood));
   const average = (measure: (model: Model) => number): number =>
     sumProducts(weights, models.map(measure)) / sum(weights);
   const coefficients = AIR_MASS_EXPONENTS.map((_exponent, index) =>
