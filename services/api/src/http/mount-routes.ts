@@ -1,6 +1,4 @@
 import {
-  ApiError,
-  formatValidationError,
   MAX_JSON_BYTES,
   MINUTE_MS,
   type RouteDefinition,
@@ -8,26 +6,17 @@ import {
   routes,
 } from '@nightdome/contracts';
 import express, { type Express, type RequestHandler } from 'express';
-import type { z } from 'zod';
 import type { ServerContext } from '../context.ts';
 import type { ServerModule } from '../server-module.ts';
 import { authenticateRequest, type Principal } from './authenticate-request.ts';
 import { createRateLimiter } from './rate-limit.ts';
 import { assertContentLength, receiveUpload } from './uploads.ts';
+import { validateInput } from './validate-input.ts';
 
 /** For each user, camera or anonymous client address. Scrolling a gallery stays well below it. */
 const REQUEST_LIMIT_PER_MINUTE = 20_000;
 
 type UntypedHandler = (request: object) => unknown;
-
-export function validateInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: unknown,
-): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (!result.success) throw new ApiError('VALIDATION_FAILED', formatValidationError(result.error));
-  return result.data;
-}
 
 function createEndpoint(
   context: ServerContext,

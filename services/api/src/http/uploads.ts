@@ -8,6 +8,7 @@ import createLimiter from 'p-limit';
 import type { ServerContext } from '../context.ts';
 import { countBacklogJobs } from '../jobs/job-queue.ts';
 import { getTemporaryDirectory } from '../modules/media/media-files.ts';
+import { parseJsonField } from './validate-input.ts';
 
 const UNTHROTTLED_BACKLOG_JOB_COUNT = 200;
 const DELAY_PER_BACKLOG_JOB_MS = 20;
@@ -42,13 +43,10 @@ export async function consumeSpooledFile<Result>(
   return result;
 }
 
-/** `JSON.parse` whose failure is a validation error that names `fieldName`. */
-export function parseJsonField(fieldName: string, text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new ApiError('VALIDATION_FAILED', `${fieldName}: Expected JSON`);
-  }
+/** The multipart parser reports malformed framing as a plain Error with no code. */
+export function rethrowMultipartError(error: NodeJS.ErrnoException): never {
+  const isClientFault = !error.code || error.code === 'ECONNRESET';
+  throw isClientFault ? new ApiError('VALIDATION_FAILED', error.message) : error;
 }
 
 /** Reads a multipart request with the JSON field `metadata` and one file named `fileField`. */
@@ -65,10 +63,7 @@ export async function receiveUpload<Result>(
     }),
     limits: { fileSize: MAX_IMAGE_BYTES, fieldSize: MAX_JSON_BYTES, files: 1, fields: 1 },
   }).single(fileField);
-  await promisify(parseMultipart)(request, response).catch((error) => {
-    // The parser reports malformed framing as a plain Error with no code.
-    throw error.code ? error : new ApiError('VALIDATION_FAILED', error.message);
-  });
+  await promisify(parseMultipart)(request, response).catch(rethrowMultipartError);
   if (!request.file) throw new ApiError('VALIDATION_FAILED', `${fileField}: Expected a file part`);
   try {
     const metadata = parseJsonField('metadata', request.body.metadata);
