@@ -83,7 +83,7 @@ export const cameraChangesSchema = z
     name: nameSchema,
     ...siteSchema.shape,
     ...sharingSchema.shape,
-    /** A changed address is validated by one fetch, and the camera keeps its history. */
+    /** An address is validated by one fetch, and the camera keeps its history. */
     imageUrl: httpUrlSchema,
     baseUrl: httpUrlSchema,
     certificateFingerprint: certificateFingerprintSchema,

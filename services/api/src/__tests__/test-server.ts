@@ -47,6 +47,26 @@ export function createTestJpeg(level = 40, width = 96, height = 72) {
     .toBuffer();
 }
 
+/** A faint meteor in the 10 s exposure that starts at `takenAtMs`. */
+export function createTestDetection(takenAtMs, fields = {}) {
+  return {
+    type: 'meteor',
+    confidence: 0.9,
+    frameTakenAt: new Date(takenAtMs).toISOString(),
+    startAt: new Date(takenAtMs).toISOString(),
+    endAt: new Date(takenAtMs + 10_000).toISOString(),
+    startPx: { x: 20, y: 20 },
+    endPx: { x: 40, y: 30 },
+    cropBox: { left: 10, top: 5, width: 40, height: 40 },
+    track: [
+      { azimuthDeg: 40, altitudeDeg: 50, offsetMs: null },
+      { azimuthDeg: 50, altitudeDeg: 40, offsetMs: null },
+    ],
+    magnitude: 1,
+    ...fields,
+  };
+}
+
 /** Starts `httpServer` on a free loopback port. */
 export async function listenOnLoopback(httpServer, protocol = 'http') {
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');

@@ -2,10 +2,15 @@ import { type Camera, deriveCameraStatus, formatTimestamp } from '@nightdome/con
 import type { ServerContext } from '../../context.ts';
 import { findLatestImage } from '../images/image-queries.ts';
 import { serializeImage } from '../images/serialize-image.ts';
+import type { MediaAudience } from '../media/media-urls.ts';
 import { getLocalTimeRules } from '../sites/local-time.ts';
 import type { CameraRow } from './tables.ts';
 
-export function serializeCamera(context: ServerContext, camera: CameraRow): Camera {
+export function serializeCamera(
+  context: ServerContext,
+  camera: CameraRow,
+  audience?: MediaAudience,
+): Camera {
   const { encryptedApiKey, deviceTokenHash, ownerId, lastSeenAtMs, ...fields } = camera;
   const nowMs = context.clock.getTimeMs();
   const latestImage = findLatestImage(context, camera.id);
@@ -15,6 +20,6 @@ export function serializeCamera(context: ServerContext, camera: CameraRow): Came
     ownerId: ownerId ?? '',
     status: deriveCameraStatus(lastSeenAtMs, nowMs),
     lastSeenAt: formatTimestamp(lastSeenAtMs),
-    latestImage: latestImage ? serializeImage(context, latestImage) : null,
+    latestImage: latestImage ? serializeImage(context, latestImage, audience) : null,
   };
 }

@@ -34,8 +34,8 @@ export async function updateCamera(
       `imageUrl applies to typeB and baseUrl to typeA; this camera's kind is ${camera.kind}`,
     );
   }
-  const hasNewAddress = ADDRESS_FIELDS.some((key) => changes[key] && changes[key] !== camera[key]);
-  const firstImage = hasNewAddress && (await validateSource(context, { ...camera, ...changes }));
+  const namesAddress = ADDRESS_FIELDS.some((key) => changes[key]);
+  const firstImage = namesAddress && (await validateSource(context, { ...camera, ...changes }));
 
   const updatedCamera = runTransaction(context.database, () => {
     const previous = getActiveCamera(context, camera.id);
