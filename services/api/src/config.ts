@@ -60,12 +60,15 @@ function getVariableName(key: PropertyKey): string {
 }
 
 /** Validates `environment`. The error names each missing or invalid variable, never its value. */
-export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
-  const values = Object.keys(configSchema.shape).map((key) => [
+function parseEnvironment<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const values = Object.keys(schema.shape).map((key) => [
     key,
     environment[getVariableName(key)]?.trim() || undefined,
   ]);
-  const result = configSchema.safeParse(Object.fromEntries(values), {
+  const result = schema.safeParse(Object.fromEntries(values), {
     error: ({ input }) => (input === undefined ? 'Required' : undefined),
   });
   if (result.success) return result.data;
@@ -74,4 +77,18 @@ export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig 
     path: [getVariableName(issue.path[0])],
   }));
   throw new Error(`Invalid configuration. ${formatValidationError(new z.ZodError(issues))}`);
+}
+
+export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  return parseEnvironment(configSchema, environment);
+}
+
+/** The settings of operator commands, which need no secret. */
+export function parseStorageConfig(
+  environment: NodeJS.ProcessEnv,
+): Pick<ServerConfig, 'dataDirectory' | 'minFreeDiskMb'> {
+  return parseEnvironment(
+    configSchema.pick({ dataDirectory: true, minFreeDiskMb: true }),
+    environment,
+  );
 }

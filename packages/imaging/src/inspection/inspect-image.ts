@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { ApiError, MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '@nightdome/contracts';
 import sharp from 'sharp';
 import { type ExifValues, readExifValues } from './exif-values.ts';
@@ -23,8 +24,9 @@ export interface ImageInspection extends ExifValues {
  * Throws `NOT_AN_IMAGE` for an unsupported format and `IMAGE_TOO_LARGE` past the size limits.
  */
 export async function inspectImage(input: Buffer | string): Promise<ImageInspection> {
-  if (input.length === 0) throw new ApiError('NOT_AN_IMAGE', 'Not an image: the file has 0 bytes');
-  if (input.length > MAX_IMAGE_BYTES) {
+  const byteCount = typeof input === 'string' ? (await stat(input)).size : input.length;
+  if (byteCount === 0) throw new ApiError('NOT_AN_IMAGE', 'Not an image: the file has 0 bytes');
+  if (byteCount > MAX_IMAGE_BYTES) {
     throw new ApiError('IMAGE_TOO_LARGE', `Image exceeds the limit of ${MAX_IMAGE_BYTES} bytes`);
   }
   const metadata = await sharp(input, { limitInputPixels: false })
