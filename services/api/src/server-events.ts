@@ -2,7 +2,6 @@ import type { FrameReport, SensorValues } from '@nightdome/contracts';
 import type { CameraRow } from './modules/cameras/tables.ts';
 import type { EventRow } from './modules/events/tables.ts';
 import type { ImageRow } from './modules/images/tables.ts';
-import type { NightFrameResult } from './modules/nights/worker-tasks.ts';
 
 export interface ProcessedFrame {
   camera: CameraRow;
@@ -10,8 +9,6 @@ export interface ProcessedFrame {
   /** Null when the analysis failed. */
   report: FrameReport | null;
   sensorValues: SensorValues | null;
-  /** Null for a daytime frame, or when adding the frame to the night's products failed. */
-  nightResult: NightFrameResult | null;
 }
 
 /**
@@ -27,9 +24,11 @@ export interface ServerEvents {
   cameraUpdated: [{ camera: CameraRow; previous: CameraRow }];
   /** The camera's rows still exist; a job removes them afterwards. */
   cameraDeleting: [{ camera: CameraRow }];
+  /** The camera's long poll has a new settings request or setup request to deliver. */
+  deviceConfigurationChanged: [{ cameraId: string }];
   eventRecorded: [{ camera: CameraRow; event: EventRow }];
   /** The owner corrected the event's type or dismissed it. */
   eventChanged: [{ camera: CameraRow; event: EventRow }];
-  /** The first solution of a fireball, not its refinements. */
+  /** `cameraIds` have newly become part of a solved fireball. */
   fireballSolved: [{ fireballId: string; atMs: number; cameraIds: string[] }];
 }

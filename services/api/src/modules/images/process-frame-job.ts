@@ -98,7 +98,6 @@ export const processFrameJob: JobDefinition<FramePayload> = {
         image: updateImage(context, imageId, { state: 'ready' }),
         report: outcome.report,
         sensorValues: sensorValues ?? null,
-        nightResult: outcome.nightResult,
       });
     };
   },

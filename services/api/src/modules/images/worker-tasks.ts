@@ -11,7 +11,7 @@ import {
 } from '@nightdome/imaging';
 import { getWorkerSettings } from '../../workers/worker-settings.ts';
 import { getMediaPath, writeMediaFile } from '../media/media-files.ts';
-import { addFrameToNight, type NightFrameResult } from '../nights/worker-tasks.ts';
+import { addFrameToNight } from '../nights/worker-tasks.ts';
 import { type AnalysisResult, analyzeFrame, flushDetections } from './frame-analysis.ts';
 import { getImageKeys } from './image-keys.ts';
 import type { ImageRow, ImageSkipReason } from './tables.ts';
@@ -34,7 +34,6 @@ type FrameOutcome =
       skipReason: null;
       report: FrameReport | null;
       detections: FrameDetection[];
-      nightResult: NightFrameResult | null;
       /** Failures of the analysis or the night products, neither of which may hide the picture. */
       stepErrors: unknown[];
     };
@@ -87,10 +86,8 @@ async function processFrame(task: FrameTask): Promise<FrameOutcome> {
   const { report = null, detections = [] } = analysis ?? {};
   const displayFrame = createDisplayFrame(frame);
   await writeRenditions(task.image, displayFrame);
-  const nightResult = task.image.isNight
-    ? await addFrameToNight(task, frame, displayFrame, report).catch(collectError)
-    : null;
-  return { skipReason: null, report, detections, nightResult, stepErrors };
+  if (task.image.isNight) await addFrameToNight(task, displayFrame).catch(collectError);
+  return { skipReason: null, report, detections, stepErrors };
 }
 
 /** Whether `bytes` decode to the last pixel. */

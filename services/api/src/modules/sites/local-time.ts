@@ -21,6 +21,12 @@ function getOffsetMs(timeZone: string, timeMs: number): number {
   return tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS;
 }
 
+/** `tzScan` steps by whole hours, but a zone with a half-hour offset changes between two steps. */
+function refineChangeMs(timeZone: string, date: Date, offsetMinutes: number): number {
+  const earlierMs = date.getTime() - 30 * MINUTE_MS;
+  return tzOffset(timeZone, new Date(earlierMs)) === offsetMinutes ? earlierMs : date.getTime();
+}
+
 /** The offsets of `timeZone` for the past `OFFSET_HISTORY_YEARS` years and the next year. */
 export function getLocalTimeRules(timeZone: string, nowMs: number): LocalTimeRules {
   const year = new Date(nowMs).getUTCFullYear();
@@ -29,7 +35,10 @@ export function getLocalTimeRules(timeZone: string, nowMs: number): LocalTimeRul
     const start = new Date(Date.UTC(year - OFFSET_HISTORY_YEARS, 0));
     const changes = tzScan(timeZone, { start, end: new Date(Date.UTC(year + 2, 0)) });
     const utcOffsets = [{ date: start, offset: tzOffset(timeZone, start) }, ...changes].map(
-      ({ date, offset }) => ({ fromAt: date.toISOString(), offsetMinutes: offset }),
+      ({ date, offset }) => ({
+        fromAt: formatTimestamp(refineChangeMs(timeZone, date, offset)),
+        offsetMinutes: offset,
+      }),
     );
     rules = { timeZone, utcOffsets };
     rulesByZoneAndYear.set(`${timeZone} ${year}`, rules);
