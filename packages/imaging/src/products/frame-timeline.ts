@@ -1,6 +1,6 @@
 import type { TimeInterval } from '@nightdome/astronomy';
 import { MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
-import { max, median, pairs } from 'd3-array';
+import { median, pairs } from 'd3-array';
 
 const CADENCE_WINDOW_SIZE = 5;
 /** An interval is a gap if it exceeds both this multiple of the cadence and `MIN_GAP_MS`. */
@@ -11,16 +11,10 @@ const DEFAULT_CADENCE_MS = 30 * SECOND_MS;
 /** Frames farther apart than this do not cover the time between them, however regular they are. */
 const MAX_CADENCE_MS = 20 * MINUTE_MS;
 
-/** The slower of the cadences before and after `index`, so that a change of cadence is no gap. */
-function getLocalCadenceMs(intervalsMs: number[], index: number): number {
-  const cadenceMs = max(
-    [
-      intervalsMs.slice(Math.max(0, index - CADENCE_WINDOW_SIZE), index),
-      intervalsMs.slice(index + 1, index + 1 + CADENCE_WINDOW_SIZE),
-    ],
-    (side) => median(side),
-  );
-  return Math.min(MAX_CADENCE_MS, cadenceMs || intervalsMs[index] || DEFAULT_CADENCE_MS);
+/** Undefined if `intervalsMs` show no cadence. */
+function getCadenceMs(intervalsMs: number[]): number | undefined {
+  const cadenceMs = median(intervalsMs);
+  return cadenceMs ? Math.min(MAX_CADENCE_MS, Math.ceil(cadenceMs)) : undefined;
 }
 
 /**
@@ -32,9 +26,15 @@ export function getFrameSpans(timesMs: number[]): TimeInterval[] {
   return timesMs.map((startMs, index) => {
     const intervalMs = intervalsMs[index] ?? Infinity;
     if (intervalMs <= MIN_GAP_MS) return { startMs, endMs: timesMs[index + 1] };
-    const cadenceMs = getLocalCadenceMs(intervalsMs, index);
-    const isGap = intervalMs > cadenceMs * MIN_GAP_CADENCES;
-    return { startMs, endMs: isGap ? startMs + Math.ceil(cadenceMs) : timesMs[index + 1] };
+    const afterMs = getCadenceMs(intervalsMs.slice(index + 1, index + 1 + CADENCE_WINDOW_SIZE));
+    const beforeMs =
+      getCadenceMs(intervalsMs.slice(Math.max(0, index - CADENCE_WINDOW_SIZE), index)) ??
+      afterMs ??
+      getCadenceMs(intervalsMs) ??
+      DEFAULT_CADENCE_MS;
+    // The slower side decides, so that a change of cadence is no gap.
+    const isGap = intervalMs > MIN_GAP_CADENCES * Math.max(beforeMs, afterMs ?? 0);
+    return { startMs, endMs: isGap ? startMs + beforeMs : timesMs[index + 1] };
   });
 }
 
