@@ -31,11 +31,13 @@ export const publicCameraSchema = cameraSchema
       .pick({
         id: true,
         takenAt: true,
+        windowEndAt: true,
         url: true,
         thumbUrl: true,
         width: true,
         height: true,
         exposureMs: true,
+        gain: true,
         isNight: true,
       })
       .nullable(),

@@ -6,7 +6,10 @@ import { randomLcg } from 'd3-random';
 import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
 import { createSyncApiClient } from '../../../../dev/stand-ins/sync-api-client.ts';
-import { buildProductionServer, spawnProductionServer } from './server-process.ts';
+import {
+  buildProductionServer,
+  spawnProductionServer,
+} from '../../../../test/support/server-process.ts';
 import { createTemporaryDirectory, createTestEnvironment, startTestServer } from './test-server.ts';
 
 const KILL_COUNT = 50;
