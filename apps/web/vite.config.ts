@@ -39,6 +39,7 @@ export default defineConfig(({ mode }) => ({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,css,ttf,svg}'],
+        globIgnores: ['**/map-tiles-*'],
         maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
         clientsClaim: true,
       },

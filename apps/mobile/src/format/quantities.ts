@@ -1,9 +1,9 @@
 import type { Site, Units } from '@nightdome/contracts';
+import { DISTANCE_UNITS } from './distance-units.ts';
 
 /** Shown for a value that was not measured. */
 export const MISSING_VALUE = '–';
 
-const KILOMETRES_PER_MILE = 1.609344;
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 export const ELEVATION_UNITS = {
@@ -81,10 +81,10 @@ export function formatDistance(
   units: Units,
   fractionDigits: number = 0,
 ): string {
-  return formatMeasurement(distanceKm, (value) =>
-    units === 'metric'
-      ? `${formatNumber(value, fractionDigits)} km`
-      : `${formatNumber(value / KILOMETRES_PER_MILE, fractionDigits)} mi`,
+  const { symbol, lengthKm } = DISTANCE_UNITS[units];
+  return formatMeasurement(
+    distanceKm,
+    (value) => `${formatNumber(value / lengthKm, fractionDigits)} ${symbol}`,
   );
 }
 

@@ -25,7 +25,7 @@ type InputPart<Key extends string, Value> = [Value] extends [undefined]
 
 export type ApiInput<Name extends RouteName> = InputPart<'params', RouteParams<Routes[Name]>> &
   InputPart<'query', RouteInput<Routes[Name], 'query'>> &
-  InputPart<'body', RouteInput<Routes[Name], 'body'>>;
+  (Routes[Name] extends { body: unknown } ? { body: RouteInput<Routes[Name], 'body'> } : unknown);
 
 export type ApiOutput<Name extends RouteName> = Routes[Name] extends { contentType: string }
   ? string

@@ -2,6 +2,7 @@ export const appSettings = {
   title: 'App settings',
   accountGroup: 'Account',
   displayName: 'Display name',
+  changeName: 'Change your name',
   email: 'Email',
   server: 'Server',
   displayGroup: 'Display',

@@ -11,7 +11,7 @@ export function UnitsGroup({ units }: { units: Units }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const update = useApiMutation('updateAccount', { invalidates: ['getAccount'] });
-  const selectedUnits = update.isPending ? update.variables.body?.units : units;
+  const selectedUnits = update.isPending ? update.variables.body.units : units;
   return (
     <>
       <Group title={t('appSettings.units')}>
