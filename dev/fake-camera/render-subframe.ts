@@ -1,11 +1,10 @@
 import type { YuvImage } from '@nightdome/imaging';
-import { LRUCache } from 'lru-cache';
 import { createSceneSimulator } from '../scenes/render-scene.ts';
 import type { Scene } from '../scenes/scenes.ts';
 import type { Exposure, SkySimulator } from '../simulator/index.ts';
 import { convertFrameToYuv } from './yuv-conversion.ts';
 
-const simulators = new LRUCache<string, SkySimulator>({ max: 4 });
+const simulators = new Map<string, SkySimulator>();
 
 /** Runs on the background thread. */
 export function renderSubframe({

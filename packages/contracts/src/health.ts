@@ -31,7 +31,7 @@ export const HEALTH_ISSUE_CODES = Object.keys(HEALTH_ISSUE_CHECKS) as HealthIssu
 export const healthIssueSchema = z.object({ code: z.enum(HEALTH_ISSUE_CODES), hint: z.string() });
 export type HealthIssue = z.infer<typeof healthIssueSchema>;
 
-/** The board's values are null for Type A and Type B cameras, and before the first heartbeat. */
+/** A value that the camera does not report is null. */
 export const healthSchema = z.object({
   cameraId: idSchema,
   /** Time of the last heartbeat, or of the reply where there is none. */
@@ -39,6 +39,7 @@ export const healthSchema = z.object({
   cpuTempC: z.number().nullable(),
   diskFreeMb: z.number().nullable(),
   uptimeS: z.int().nullable(),
+  lastSeenAt: timestampSchema.nullable(),
   lastUploadAt: timestampSchema.nullable(),
   /** Null without a heater. */
   dewHeaterOn: z.boolean().nullable(),

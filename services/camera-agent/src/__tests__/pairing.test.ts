@@ -6,7 +6,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { HOME_WIFI } from '../../../../dev/fake-camera/simulated-wifi.ts';
 import { startTestServer, VIENNA } from '../../../api/src/__tests__/test-server.ts';
 import { HOTSPOT_IDLE_TIMEOUT_MS, WIFI_LOSS_TIMEOUT_MS } from '../setup/network-supervisor.ts';
-import { captureStack, startPairedCamera, startTestCamera, waitUntil } from './agent-harness.ts';
+import { captureStack, startPairedCamera, startTestCamera } from './agent-harness.ts';
+import { waitUntil } from './test-environment.ts';
 import { startUplink } from './uplink.ts';
 
 let server;

@@ -28,6 +28,12 @@ function convertLevelToSignal(level: number): number {
   return level > 0.04045 ? ((level + 0.055) / 1.055) ** 2.4 : Math.max(level, 0.5 / 255) / 12.92;
 }
 
+/** Falls gradually below the day/night threshold, so that a timelapse shows no step at dusk. */
+function getNightTargetSignal(thresholdFraction: number): number {
+  const twilightSignal = DAY_TARGET_SIGNAL * Math.sqrt(Math.min(thresholdFraction, 1));
+  return Math.max(twilightSignal, NIGHT_TARGET_SIGNAL);
+}
+
 /**
  * Chooses exposure and gain from the scene's radiance, which is independent of the exposure that
  * measured it, so the loop has no feedback through which it could oscillate.
@@ -57,7 +63,10 @@ export class ExposureController {
     const hysteresis = this.isNight === null ? 1 : HYSTERESIS_FACTOR ** (this.isNight ? 1 : -1);
     this.isNight = illuminanceLux < limits.dayNightThresholdLux * hysteresis;
 
-    const unitGainExposureMs = (this.isNight ? NIGHT_TARGET_SIGNAL : DAY_TARGET_SIGNAL) / radiance;
+    const targetSignal = this.isNight
+      ? getNightTargetSignal(illuminanceLux / limits.dayNightThresholdLux)
+      : DAY_TARGET_SIGNAL;
+    const unitGainExposureMs = targetSignal / radiance;
     const exposureMs = Math.min(
       Math.max(unitGainExposureMs, MIN_EXPOSURE_MS),
       limits.maxExposureMs,

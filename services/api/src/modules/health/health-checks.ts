@@ -4,10 +4,10 @@ import {
   type CameraStatus,
   type CaptureFailure,
   type ErrorCode,
+  FIREBALL_PAIRING_WINDOW_MS,
   type HealthIssueCode,
   type Heartbeat,
   MINUTE_MS,
-  SECOND_MS,
 } from '@nightdome/contracts';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
@@ -15,8 +15,6 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 const MAX_CPU_TEMP_C = 80;
 /** The agent begins to drop queued frames at up to this level. */
 const MIN_DISK_FREE_MB = 1024;
-/** Two cameras that err by more than this in opposite directions miss the 2 s fireball window. */
-const MAX_CLOCK_OFFSET_MS = SECOND_MS;
 /** Ten minutes of images. */
 const MAX_QUEUED_UPLOAD_COUNT = 20;
 const MIN_DEW_POINT_SPREAD_C = 1;
@@ -76,8 +74,22 @@ export function checkConnection(kind: CameraKind, status: CameraStatus): HealthH
   };
 }
 
-export function checkBoard(heartbeat: Heartbeat): HealthHints {
-  const { captureStall, clockOffsetMs, queuedUploadCount, uploadErrorCode } = heartbeat;
+/** Own cameras report these values, and so does indi-allsky when it uploads. */
+export function checkBoard(cpuTempC: number | null, clockOffsetMs: number | null): HealthHints {
+  return {
+    CPU_OVERHEATED:
+      cpuTempC !== null &&
+      cpuTempC >= MAX_CPU_TEMP_C &&
+      'The processor is too hot and slows itself down. Shade the housing, or add a heat sink or a fan.',
+    CLOCK_OFFSET:
+      clockOffsetMs !== null &&
+      Math.abs(clockOffsetMs) > FIREBALL_PAIRING_WINDOW_MS &&
+      `The camera's clock is ${formatDuration(clockOffsetMs)} ${clockOffsetMs > 0 ? 'fast' : 'slow'}, so it cannot time fireballs. Let your router pass network time (NTP, UDP port 123).`,
+  };
+}
+
+export function checkHeartbeat(heartbeat: Heartbeat): HealthHints {
+  const { captureStall, queuedUploadCount, uploadErrorCode } = heartbeat;
   const isServerFull = uploadErrorCode === 'STORAGE_FULL';
   return {
     UNDERVOLTAGE:
@@ -93,15 +105,9 @@ export function checkBoard(heartbeat: Heartbeat): HealthHints {
       !isServerFull &&
       queuedUploadCount > MAX_QUEUED_UPLOAD_COUNT &&
       `${queuedUploadCount} uploads are waiting on the camera. If the number keeps growing, improve its Wi-Fi signal.`,
-    CPU_OVERHEATED:
-      (heartbeat.cpuTempC ?? -Infinity) >= MAX_CPU_TEMP_C &&
-      'The processor is too hot and slows itself down. Shade the housing, or add a heat sink or a fan.',
     DISK_SPACE_LOW:
       heartbeat.diskFreeMb < MIN_DISK_FREE_MB &&
       'The memory card is almost full, so images can be lost during an outage. Free some space or use a larger card.',
-    CLOCK_OFFSET:
-      Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS &&
-      `The camera's clock is ${formatDuration(clockOffsetMs)} ${clockOffsetMs > 0 ? 'fast' : 'slow'}, so it cannot time fireballs. Let your router pass network time (NTP, UDP port 123).`,
     SENSOR_FAILED:
       heartbeat.hasSensorFault &&
       'The temperature or humidity sensor gives no reading. Check its wiring for moisture or a loose contact.',
