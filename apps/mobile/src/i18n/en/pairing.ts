@@ -1,0 +1,91 @@
+export const pairing = {
+  title: 'Pair camera',
+  changeWifi: 'Change Wi-Fi',
+  finishPairing: 'Finish pairing',
+  stepCount: 'Step {{step}} of 3',
+  scan: {
+    instruction: 'Point your phone at the QR code on the label of the camera.',
+    typeInstead: 'Type the code instead',
+    scanInstead: 'Scan the QR code',
+    foreignCode: 'This is not the QR code of a Nightdome camera.',
+    otherCamera:
+      'This label belongs to another camera. Use the one with the device ID {{deviceId}}.',
+    denied: 'Camera access is off',
+    unavailable: 'No camera is available for scanning',
+    fallback: 'Type the two codes from the label instead.',
+    openSettings: 'Open settings',
+    helpTitle: 'Before you start',
+    help: 'Switch the camera on, give it a minute to start, and stay within a few metres of it.',
+  },
+  label: {
+    title: 'Codes on the label',
+    deviceId: 'Device ID',
+    pairingCode: 'Pairing code',
+    hint: '{{length}} letters and digits. Hyphens and capitals do not matter.',
+    empty: 'Enter the {{length}} characters from the label.',
+    invalidCharacter: 'Use only digits and letters. The label has no U; it may be a V.',
+    wrongLength: 'This code has exactly {{length}} letters and digits.',
+    submit: 'Continue',
+  },
+  details: {
+    camera: 'Camera {{deviceId}}',
+    name: 'Name',
+    namePlaceholder: 'For example Garden',
+    wifi: 'Wi-Fi for the camera',
+    ssid: 'Wi-Fi name',
+    ssidError: 'Enter the name of the network, up to 32 characters.',
+    outerSpace: 'This begins or ends with a space. Remove it unless it belongs there.',
+    password: 'Wi-Fi password',
+    passwordHint:
+      'Goes straight to the camera, never to the server. Leave it empty for an open network.',
+    passwordError: 'A Wi-Fi password has 8 to 63 characters.',
+    showPassword: 'Show password',
+    networksInRange: 'Networks that the camera can see',
+    submit: 'Connect camera',
+    otherLabel: 'Use another label',
+  },
+  steps: {
+    register: 'Preparing your account',
+    join: 'Connecting to the camera',
+    send: 'Sending the Wi-Fi details',
+    wait: 'Waiting for the camera to come online',
+  },
+  progress: {
+    done: 'Done',
+    remaining: '{{duration}} left',
+    manualTitle: 'Join the Wi-Fi of the camera',
+    manualMessage:
+      'Open the Wi-Fi settings of this device, join this network, and come back. Stay connected if you are warned that it has no internet.',
+    hotspotName: 'Network',
+    hotspotPassword: 'Password',
+    reconnect: 'Reconnect this device to your usual network.',
+  },
+  leave: {
+    title: 'Stop setting up?',
+    message: 'The camera is not connected yet. You can start again at any time.',
+    confirm: 'Stop',
+    keep: 'Continue setup',
+  },
+  outcomes: {
+    cameraNotSeen: {
+      title: 'Camera not seen; check Wi-Fi password',
+      message: 'The camera is waiting for another try. Correct the details and connect again.',
+    },
+    hotspotNotFound: {
+      title: 'The camera could not be reached',
+      message:
+        'Check that it is switched on and close by, and that the codes match its label. A camera that lost its Wi-Fi is ready after 5 minutes.',
+    },
+  },
+  askCamera: 'Ask the camera what went wrong',
+  causes: {
+    wrongPassword: 'The router refused the Wi-Fi password.',
+    networkNotFound:
+      'The camera cannot see a network of that name. Check the spelling and the range.',
+    noIpAddress: 'The router gave the camera no address. Check that it allows new devices.',
+    joinFailed: 'The camera could not join the network. It needs WPA2 or an open network.',
+    serverUnreachable: 'The camera joined the Wi-Fi but could not reach {{serverUrl}} from there.',
+    enrollmentRejected: 'The pairing took too long and expired. Connect again.',
+    unknown: 'The camera has no failure on record. It may have restarted.',
+  },
+};
