@@ -1,0 +1,9 @@
+<resources xmlns:tools="http://schemas.android.com/tools">
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Dark in every theme, so that starting the app keeps the eyes dark-adapted. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/launch_background</item>
+    </style>
+</resources>
