@@ -1,3 +1,6 @@
+// A zone with daylight saving exposes code that formats in the device's zone by mistake.
+process.env.TZ = 'America/Los_Angeles';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
@@ -8,6 +11,6 @@ module.exports = {
   setupFiles: ['./jest.setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(jest-)?react-native|@react-native|@react-navigation|standard-navigation|d3-|internmap)',
+    'node_modules/(?!(jest-)?react-native|@react-native|@react-navigation|standard-navigation|d3-|internmap|yaml)',
   ],
 };

@@ -6,7 +6,6 @@ import {
   SECOND_MS,
   type LocalTimeRules,
 } from '@nightdome/contracts';
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { t } from '../i18n/index.ts';
 import { MISSING_VALUE } from './quantities.ts';
@@ -30,10 +29,24 @@ function getTimeMs(time: Instant): number {
   return new Date(time).getTime();
 }
 
+/** A date whose local getters, which date-fns formats, read UTC instead of the device's zone. */
+function createUtcDate(time: Instant | Date): Date {
+  const date = new Date(time);
+  return Object.assign(date, {
+    getFullYear: date.getUTCFullYear,
+    getMonth: date.getUTCMonth,
+    getDate: date.getUTCDate,
+    getDay: date.getUTCDay,
+    getHours: date.getUTCHours,
+    getMinutes: date.getUTCMinutes,
+  });
+}
+
 /** Formats `time` with a date-fns `pattern` in the zone of `rules`, whatever the device's zone. */
 export function formatLocalTime(time: Instant, rules: LocalTimeRules, pattern: string): string {
   const timeMs = getTimeMs(time);
-  return format(new UTCDateMini(timeMs + getUtcOffsetMinutes(rules, timeMs) * MINUTE_MS), pattern);
+  const wallClockMs = timeMs + getUtcOffsetMinutes(rules, timeMs) * MINUTE_MS;
+  return format(wallClockMs, pattern, { in: createUtcDate });
 }
 
 export function formatTime(time: Instant, rules: LocalTimeRules): string {

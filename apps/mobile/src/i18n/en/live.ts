@@ -8,7 +8,7 @@ export const live = {
   staleSince: 'Stale since {{time}}',
   staleCauses: {
     connection: 'No connection to the server. This is the last saved picture.',
-    camera: 'The camera has not sent a new picture. Check its power and network.',
+    camera: 'The camera has sent no newer picture. It may be switched off or disconnected.',
   },
   waitingTitle: 'Waiting for the first image',
   waitingMessage: 'It appears here as soon as the camera sends one.',

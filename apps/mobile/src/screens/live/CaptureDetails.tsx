@@ -1,4 +1,3 @@
-import type { Camera, Image } from '@nightdome/contracts';
 import { spacing } from '@nightdome/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +11,11 @@ import {
   formatUtcOffset,
 } from '../../format/time.ts';
 import { useNowMs } from '../../hooks/useNowMs.ts';
+import type { FrameCamera, FrameImage } from './frame-types.ts';
 
 interface CaptureDetailsProps {
-  camera: Camera;
-  image: Image;
+  camera: FrameCamera;
+  image: FrameImage;
   /** False while `camera.status` comes from the offline cache. */
   isStatusKnown: boolean;
 }

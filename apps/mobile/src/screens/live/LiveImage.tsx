@@ -1,5 +1,4 @@
-import type { Camera, Image } from '@nightdome/contracts';
-import { memo, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CachedImage } from '../../components/CachedImage.tsx';
@@ -8,18 +7,24 @@ import { ZoomableView } from '../../components/ZoomableView.tsx';
 import { useElementSize } from '../../hooks/useElementSize.ts';
 import { createStyles } from '../../theme/create-styles.ts';
 import { CaptureDetails } from './CaptureDetails.tsx';
-import { LiveOverlays } from './lazy-slots.tsx';
+import type { FrameCamera, FrameImage, OverlayViewport } from './frame-types.ts';
 
 /** Leaves the capture details visible below the image in a wide window. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.68;
 
-interface LiveImageProps {
-  camera: Camera;
-  image: Image;
+export interface LiveImageProps {
+  camera: FrameCamera;
+  image: FrameImage;
   isStatusKnown: boolean;
+  renderOverlays?: (viewport: OverlayViewport) => ReactNode;
 }
 
-export const LiveImage = memo(function LiveImage({ camera, image, isStatusKnown }: LiveImageProps) {
+export function LiveImage({
+  camera,
+  image,
+  isStatusKnown,
+  renderOverlays,
+}: LiveImageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, handleLayout] = useElementSize();
@@ -38,16 +43,14 @@ export const LiveImage = memo(function LiveImage({ camera, image, isStatusKnown 
             style={StyleSheet.absoluteFill}
           />
           <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.overlays]}>
-            {size.width > 0 && (
-              <LiveOverlays camera={camera} image={image} scale={scale} {...size} />
-            )}
+            {size.width > 0 && renderOverlays?.({ ...size, scale })}
           </View>
         </ZoomableView>
       </View>
       <CaptureDetails camera={camera} image={image} isStatusKnown={isStatusKnown} />
     </Card>
   );
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
   card: { padding: 0, gap: 0, overflow: 'hidden' },

@@ -5,15 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ErrorState } from '../../components/ErrorState.tsx';
-import { Notice } from '../../components/Notice.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
-import { formatDateTime } from '../../format/time.ts';
 import { CAMERA_POLL_INTERVAL_MS, useCameras } from '../../hooks/useCameras.ts';
-import { useIsOffline } from '../../hooks/useIsOffline.ts';
 import { useWakeLock } from '../../hooks/useWakeLock.ts';
-import { LiveOverlayToggles } from './lazy-slots.tsx';
-import { LiveImage } from './LiveImage.tsx';
-import { getStaleCause } from './stale-cause.ts';
+import { LiveOverlays, LiveOverlayToggles } from './lazy-slots.tsx';
+import { LiveFrame } from './LiveFrame.tsx';
 import { useLatestImage } from './useLatestImage.ts';
 
 function NoImageState({ camera }: { camera: Camera }): ReactNode {
@@ -41,7 +37,6 @@ function NoImageState({ camera }: { camera: Camera }): ReactNode {
 export function LiveView({ camera }: { camera: Camera }): ReactNode {
   const { t } = useTranslation();
   const { data: image, error, refetch } = useLatestImage(camera.id);
-  const isOffline = useIsOffline();
   // Keeps `camera.status` current.
   useCameras({ pollIntervalMs: CAMERA_POLL_INTERVAL_MS });
   useWakeLock();
@@ -50,19 +45,15 @@ export function LiveView({ camera }: { camera: Camera }): ReactNode {
   if (image === undefined) return <Skeleton height={360} />;
   if (image === null) return <NoImageState camera={camera} />;
 
-  const staleCause = getStaleCause(camera, isOffline || error !== null);
   return (
     <>
-      {staleCause && (
-        <Notice
-          tone="warning"
-          icon={staleCause === 'connection' ? 'cloud-off-outline' : 'clock-alert-outline'}
-          title={t('live.staleSince', { time: formatDateTime(image.takenAt, camera) })}
-          message={t(`live.staleCauses.${staleCause}`)}
-          action={error && !isOffline ? { label: t('common.retry'), onPress: refetch } : undefined}
-        />
-      )}
-      <LiveImage camera={camera} image={image} isStatusKnown={staleCause !== 'connection'} />
+      <LiveFrame
+        camera={camera}
+        image={image}
+        error={error}
+        onRetry={refetch}
+        renderOverlays={(viewport) => <LiveOverlays camera={camera} image={image} {...viewport} />}
+      />
       <LiveOverlayToggles camera={camera} image={image} />
     </>
   );

@@ -1,10 +1,11 @@
-import { ONLINE_MAX_AGE_MS, type Camera } from '@nightdome/contracts';
+import { ONLINE_MAX_AGE_MS } from '@nightdome/contracts';
+import type { FrameCamera } from './frame-types.ts';
 
 export type StaleCause = 'connection' | 'camera';
 
 /** Why the image on screen is not current, or null. It does not depend on the device's clock. */
 export function getStaleCause(
-  { status, lastSeenAt, latestImage }: Camera,
+  { status, lastSeenAt, latestImage }: FrameCamera,
   hasRefreshFailed: boolean,
 ): StaleCause | null {
   if (hasRefreshFailed) return 'connection';
