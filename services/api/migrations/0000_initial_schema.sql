@@ -84,6 +84,7 @@ CREATE TABLE `events` (
 	`camera_id` text NOT NULL,
 	`night_id` text NOT NULL,
 	`type` text NOT NULL,
+	`detected_type` text,
 	`object_name` text,
 	`confidence` real NOT NULL,
 	`at_ms` integer NOT NULL,
@@ -104,6 +105,7 @@ CREATE TABLE `events` (
 );
 --> statement-breakpoint
 CREATE INDEX `events_by_camera` ON `events` (`camera_id`,`at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `events_by_camera_and_type` ON `events` (`camera_id`,`is_dismissed`,`type`,`at_ms`,`id`);--> statement-breakpoint
 CREATE INDEX `events_by_night` ON `events` (`night_id`,`is_dismissed`,`type`);--> statement-breakpoint
 CREATE INDEX `events_by_type` ON `events` (`type`,`start_at_ms`);--> statement-breakpoint
 CREATE INDEX `events_by_fireball` ON `events` (`fireball_id`);--> statement-breakpoint
@@ -202,6 +204,26 @@ CREATE TABLE `nights` (
 CREATE UNIQUE INDEX `nights_by_date` ON `nights` (`camera_id`,`date`);--> statement-breakpoint
 CREATE INDEX `nights_by_start` ON `nights` (`camera_id`,`start_ms`,`id`);--> statement-breakpoint
 CREATE INDEX `nights_by_retention` ON `nights` (`has_purgeable_files`,`end_ms`);--> statement-breakpoint
+CREATE TABLE `notification_preferences` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`preferences` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`user_id` text NOT NULL,
+	`camera_id` text NOT NULL,
+	`type` text NOT NULL,
+	`subject_id` text NOT NULL,
+	`at_ms` integer NOT NULL,
+	`created_at_ms` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notifications_by_subject` ON `notifications` (`user_id`,`type`,`subject_id`,`at_ms`);--> statement-breakpoint
+CREATE INDEX `notifications_by_camera` ON `notifications` (`camera_id`);--> statement-breakpoint
 CREATE TABLE `receiver_positions` (
 	`camera_id` text NOT NULL,
 	`at_ms` integer NOT NULL,
