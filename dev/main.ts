@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { systemClock } from '@nightdome/contracts';
 import express from 'express';
 import { createServer as createViteServer, type ViteDevServer } from 'vite';
@@ -21,6 +22,8 @@ import { seedOrbitalElements } from './seed/satellites.ts';
 import { type InboxMessage, startMailInbox } from './stand-ins/mail-inbox.ts';
 
 const DEMO_EMAIL = 'demo@nightdome.example';
+/** Seeding would otherwise compete for the CPU with Vite and the first page load. */
+const SEED_DELAY_MS = 12_000;
 const DEFAULT_PORT = 3000;
 const DEFAULT_DATA_DIRECTORY = path.join(import.meta.dirname, '.data');
 
@@ -44,7 +47,11 @@ function startVite({ httpServer }: HttpListener): Promise<ViteDevServer> {
     configFile: path.join(import.meta.dirname, 'app/vite.config.ts'),
     clearScreen: false,
     logLevel: 'warn',
-    server: { middlewareMode: true, hmr: { server: httpServer } },
+    server: {
+      middlewareMode: true,
+      hmr: { server: httpServer },
+      warmup: { clientFiles: ['index.html'] },
+    },
   });
 }
 
@@ -81,6 +88,7 @@ async function startCameras(dev: DevContext): Promise<LiveCamera[]> {
 }
 
 async function seedHistory(dev: DevContext, cameras: LiveCamera[]): Promise<void> {
+  await setTimeout(SEED_DELAY_MS, undefined, { signal: dev.signal });
   const results = await Promise.all(
     [seedNights, seedFireball, seedReadings].map((seed) =>
       runInBackground(seed.name, () => seed(dev, cameras)),
@@ -100,7 +108,7 @@ async function startApp(listener: HttpListener, dataDirectory: string): Promise<
   for (const camera of cameras) {
     void runInBackground(`Capture at ${camera.scene.name}`, () => runCaptureLoop(dev, camera));
   }
-  void seedHistory(dev, cameras);
+  void runInBackground('Seeding', () => seedHistory(dev, cameras));
   return express()
     .disable('x-powered-by')
     .use('/dev', createConsoleRouter(inbox, { demoEmail: DEMO_EMAIL, cameras, fakeCamera }))

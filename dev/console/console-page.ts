@@ -6,11 +6,6 @@ import type { LiveCamera } from '../scenes/live-cameras.ts';
 import type { InboxMessage } from '../stand-ins/mail-inbox.ts';
 
 const INBOX_REFRESH_S = 4;
-const TRANSPORT_CAPTIONS = {
-  imageUrl: 'Type B, image URL',
-  latestImage: 'Type A, base URL',
-  syncApi: 'Type A, pushes by SyncAPI',
-};
 
 export interface ConsoleContent {
   demoEmail: string;
@@ -55,10 +50,12 @@ export function renderInboxPage(messages: readonly InboxMessage[]): string {
 }
 
 export function renderConsolePage({ demoEmail, cameras, fakeCamera }: ConsoleContent): string {
-  const sources = cameras.map(({ scene, sourceUrl }): [string, string] => [
-    `${scene.name}: ${TRANSPORT_CAPTIONS[scene.transport]}`,
-    sourceUrl ?? '',
-  ]);
+  const sources = cameras.flatMap(({ scene, sourceUrl }): [string, string][] => {
+    const caption = scene.transport === 'imageUrl' ? 'Type B image URL' : 'Type A base URL';
+    return sourceUrl
+      ? [[`${caption} (${scene.name}: ${scene.site.lat}, ${scene.site.lon})`, sourceUrl]]
+      : [];
+  });
   return renderDocument(`<main>
     <header><h1>Development console</h1>
       <p><a href="/app/">Open Nightdome</a> and sign in as <b>${escapeHtml(demoEmail)}</b>.

@@ -46,7 +46,7 @@ code {
 }
 dd {
   margin: 0 0 12px;
-  font-size: 14px;
+  font-size: 13px;
   overflow-wrap: anywhere;
 }
 code {
