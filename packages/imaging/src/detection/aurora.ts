@@ -1,0 +1,134 @@
+import type { Detection } from '@nightdome/contracts';
+import { bisect, mean } from 'd3-array';
+import { type ColorGrid, getCellCenter, getCellIndex } from './color-grid.ts';
+import { extractRegions } from './connected-regions.ts';
+import { getCropBox } from './crop.ts';
+import { createDetection, getFrameInterval } from './detection-record.ts';
+import type { DiffuseScene } from './diffuse-scene.ts';
+import { getQuantile } from './series.ts';
+
+/** With the Sun higher, twilight turns the sky purple and cloud pink. */
+const MAX_SUN_ALTITUDE_DEG = -8;
+/** Lower limits of the altitude bands. Airglow and lens shading tint a whole band alike. */
+const BAND_ALTITUDES_DEG = [2, 15, 35];
+/** The colour of a band without aurora, as long as a quarter of it is free. */
+const REFERENCE_QUANTILE = 0.25;
+/** Added to each level (of 255) so that noise in a black sky has no hue. */
+const DARK_LEVELS = { 1: 6, 2: 0.5 } as Record<number, number>;
+
+const MIN_STAR_COUNT = 3;
+
+/** An oxygen emission line. Excesses are natural logarithms of ratios between channels. */
+interface EmissionLine {
+  channel: 'green' | 'red';
+  getExcess(red: number, green: number, blue: number): number;
+  minExcess: number;
+  /** Above the reference of the cell's altitude band. */
+  minRelativeExcess: number;
+  minAreaFraction: number;
+  /** Star density in the emission over that of the whole sky. Aurora, unlike cloud, hides none. */
+  minStarDensityRatio: number;
+}
+
+const EMISSION_LINES: EmissionLine[] = [
+  {
+    channel: 'green',
+    getExcess: (red, green, blue) => Math.log(green / Math.max(red, blue)),
+    minExcess: 0.18,
+    minRelativeExcess: 0.18,
+    minAreaFraction: 0.003,
+    minStarDensityRatio: 0,
+  },
+  {
+    channel: 'red',
+    // Sodium lamps and twilight are orange: their green exceeds their blue, which cancels the red.
+    getExcess: (red, green, blue) => Math.log((red * Math.min(green, blue)) / (green * green)),
+    minExcess: 0.25,
+    minRelativeExcess: 0.25,
+    minAreaFraction: 0.02,
+    minStarDensityRatio: 0.3,
+  },
+];
+
+function groupCellsByAltitude({ geometry, grid, skyCells }: DiffuseScene): number[][] {
+  const bands = BAND_ALTITUDES_DEG.map((): number[] => []);
+  for (const cell of skyCells) {
+    bands[bisect(BAND_ALTITUDES_DEG, geometry.getAltitudeDeg(getCellCenter(grid, cell))) - 1]?.push(
+      cell,
+    );
+  }
+  return bands;
+}
+
+/** For each cell that has the colour of `line` and added light, its excess over its band; else 0. */
+function measureEmission(
+  grid: ColorGrid,
+  bands: readonly number[][],
+  line: EmissionLine,
+  darkLevel: number,
+): Float32Array {
+  const { red, green, blue, [line.channel]: levels } = grid;
+  const emission = new Float32Array(levels.length);
+  for (const cells of bands) {
+    const excesses = cells.map((cell) =>
+      line.getExcess(red[cell] + darkLevel, green[cell] + darkLevel, blue[cell] + darkLevel),
+    );
+    if (excesses.every((excess) => excess < line.minExcess)) continue;
+    const referenceExcess = getQuantile(excesses, REFERENCE_QUANTILE);
+    const referenceLevel = getQuantile(
+      cells.map((cell) => levels[cell]),
+      REFERENCE_QUANTILE,
+    );
+    const minExcess = Math.max(line.minExcess, referenceExcess + line.minRelativeExcess);
+    cells.forEach((cell, index) => {
+      if (excesses[index] >= minExcess && levels[cell] > referenceLevel)
+        emission[cell] = excesses[index] - referenceExcess;
+    });
+  }
+  return emission;
+}
+
+function getStarDensityRatio(
+  { context: { stars }, grid, skyCells }: DiffuseScene,
+  cells: readonly number[],
+): number {
+  const cellSet = new Set(cells);
+  const starCount = stars.filter((star) => cellSet.has(getCellIndex(grid, star))).length;
+  return starCount < MIN_STAR_COUNT
+    ? 0
+    : (starCount / cells.length) * (skyCells.length / stars.length);
+}
+
+/** Reports the frame when a part of its sky shines in the green or the red line of oxygen. */
+export function detectAurora(scene: DiffuseScene): Detection | null {
+  const { context, grid, skyCells } = scene;
+  const { input, sun, isDark } = context;
+  if (!isDark || (sun !== null && sun.altitudeDeg > MAX_SUN_ALTITUDE_DEG)) return null;
+  if (input.frame.channelCount === 1) return null;
+
+  const bands = groupCellsByAltitude(scene);
+  const litCells = EMISSION_LINES.flatMap((line) => {
+    const emission = measureEmission(
+      grid,
+      bands,
+      line,
+      DARK_LEVELS[input.frame.pixels.BYTES_PER_ELEMENT],
+    );
+    const regions = extractRegions(new Uint8Array(emission.map(Math.sign)), grid.columnCount);
+    return regions
+      .filter((cells) => cells.length >= line.minAreaFraction * skyCells.length)
+      .filter((cells) => getStarDensityRatio(scene, cells) >= line.minStarDensityRatio)
+      .flatMap((cells) =>
+        cells.map((cell) => ({ ...getCellCenter(grid, cell), excess: emission[cell] })),
+      );
+  });
+  const meanExcess = mean(litCells, ({ excess }) => excess);
+  if (meanExcess === undefined) return null;
+  const confidence = Math.min(0.95, 0.4 + meanExcess);
+  return createDetection(
+    input,
+    { type: 'aurora', confidence },
+    getFrameInterval(input),
+    getCropBox(input.frame, litCells),
+  );
+}

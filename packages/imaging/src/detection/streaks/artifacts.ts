@@ -1,0 +1,243 @@
+import type { PixelPoint } from '@nightdome/contracts';
+import { mean, sum } from 'd3-array';
+import { isSkyPixel } from '../../sky-mask/sky-mask.ts';
+import { dilateSeries, erodeSeries, getMedian, getQuantile } from '../series.ts';
+import { type CrossSection, getFlankLevel, samplePlane } from './cross-section.ts';
+import {
+  fitCurve,
+  getCurveLengthPx,
+  getCurvePoint,
+  getCurvePositionPx,
+  listCurvePoints,
+} from './curve.ts';
+import { isDomeGlint, isGlareSpike } from './glare.ts';
+import type { Streak } from './measure-streak.ts';
+import { getRidgeSigma } from './ridge-map.ts';
+import { SATURATION_LEVEL } from './saturated-areas.ts';
+import type { StreakScene } from './streak-scene.ts';
+import { measureCentroids } from './trace-curve.ts';
+
+/** Lower down, the rim of the lens, traffic and distant lamps form lines. */
+const MIN_ALTITUDE_DEG = 8;
+/** Lit masts, railings and reflections of the rim reach this high. */
+const MAX_FOREGROUND_ALTITUDE_DEG = 20;
+const MIN_SKY_FRACTION = 0.6;
+const SKY_SAMPLE_COUNT = 9;
+const MIN_TOTAL_SIGMA = 13;
+const MAX_WIDTH_RATIO = 1.7;
+const MAX_EDGE_RATIO = 1;
+/** The surround lies this far outside the aperture. */
+const SURROUND_OFFSET_PX = 6;
+/** Contrast against the surround divided by contrast against the flanks. */
+const MIN_SURROUND_RATIO = 0.65;
+const MAX_SURROUND_RATIO = 1.35;
+/** Elongations are lengths in units of the width. A few adjacent stars stay below the first. */
+const MIN_ELONGATION = 4.2;
+const MAX_STAR_CHAIN_ELONGATION = 10;
+const MAX_BRANCH_ELONGATION = 20;
+const MIN_CONTINUOUS_LIGHT_FRACTION = 0.65;
+const MIN_CONTINUOUS_SIGMA = 8;
+const MAX_CENTROID_SCATTER_PX = 0.6;
+/** Unevenness of the surround, as a fraction of the streak's contrast. */
+const MAX_CLUTTER_RATIO = 0.38;
+const CLUTTER_STEP_PX = 4;
+/** Sagitta over length. A fisheye bends a short great circle by less. */
+const MAX_BEND_RATIO = 0.04;
+const MAX_BEND_TEST_LENGTH_DEG = 15;
+/** Three times the error of a sagitta, at a total signal-to-noise ratio of 1. */
+const BEND_ERROR_PX = 25;
+const MIN_FIREBALL_ELONGATION = 3;
+const MAX_FIREBALL_WIDTH_DEG = 10;
+const MAX_FIREBALL_FLANK_LEVEL = 0.85 * SATURATION_LEVEL;
+const MAX_BRANCH_DISTANCE_PX = 12;
+const MIN_BRANCH_SIGMA = 3;
+const MIN_BRANCH_STRENGTH_RATIO = 0.25;
+
+type ArtifactTest = (streak: Streak, scene: StreakScene) => boolean;
+
+export function isOpenSky(
+  { context, geometry }: StreakScene,
+  planePoint: PixelPoint,
+  minAltitudeDeg = MIN_ALTITUDE_DEG,
+): boolean {
+  const point = geometry.convertPlaneToFrame(planePoint);
+  return (
+    isSkyPixel(context.skyMask, point.x, point.y) &&
+    geometry.getAltitudeDeg(point) >= minAltitudeDeg
+  );
+}
+
+function getSkyFraction({ curve }: Streak, scene: StreakScene, minAltitudeDeg?: number): number {
+  const points = listCurvePoints(curve, SKY_SAMPLE_COUNT);
+  return points.filter((point) => isOpenSky(scene, point, minAltitudeDeg)).length / points.length;
+}
+
+function getElongation({ brightSections, widthPx }: Streak, { starWidthPx }: StreakScene): number {
+  return brightSections.length / Math.max(widthPx, starWidthPx);
+}
+
+/** Median height of the bright part above `getReferenceLevel`. */
+function getContrast(
+  { brightSections }: Streak,
+  getReferenceLevel: (section: CrossSection) => number = getFlankLevel,
+): number {
+  return getMedian(
+    brightSections.map((section) => section.centerLevel - getReferenceLevel(section)),
+  );
+}
+
+function isInsignificant({ totalSigma }: Streak): boolean {
+  return totalSigma < MIN_TOTAL_SIGMA;
+}
+
+function isOutsideSky(streak: Streak, scene: StreakScene): boolean {
+  return getSkyFraction(streak, scene) < MIN_SKY_FRACTION;
+}
+
+function isNearHorizon(streak: Streak, scene: StreakScene): boolean {
+  return getSkyFraction(streak, scene, MAX_FOREGROUND_ALTITUDE_DEG) < MIN_SKY_FRACTION;
+}
+
+/** Cloud wisps, contrails, auroral rays and anything on the dome are wider than a point source. */
+function isDiffuse({ widthPx, saturatedWidthPx }: Streak, { starWidthPx }: StreakScene): boolean {
+  return widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx);
+}
+
+/** The light of stars in a row dips between them, and they scatter around the line. */
+function isStarChain(streak: Streak, scene: StreakScene): boolean {
+  const { lightCurve, brightSections, noise, saturatedWidthPx } = streak;
+  const elongation = getElongation(streak, scene);
+  if (elongation < MIN_ELONGATION && saturatedWidthPx === 0) return true;
+  const radiusPx = Math.round(1.5 * scene.starWidthPx);
+  const light = lightCurve.map((value) => Math.max(0, value));
+  const eroded = erodeSeries(light, radiusPx);
+  if (Math.hypot(...eroded) < MIN_CONTINUOUS_SIGMA * noise) return true;
+  if (elongation > MAX_STAR_CHAIN_ELONGATION) return false;
+  const scatterPx = getQuantile(
+    brightSections.map(({ centroidPx }) => Math.abs(centroidPx)),
+    0.7,
+  );
+  return (
+    sum(dilateSeries(eroded, radiusPx)) < MIN_CONTINUOUS_LIGHT_FRACTION * sum(light) ||
+    scatterPx > MAX_CENTROID_SCATTER_PX * (1 + saturatedWidthPx / scene.starWidthPx)
+  );
+}
+
+/** Sharpening and forward scattering draw a bright line along an edge, whose flanks differ. */
+function isEdge(streak: Streak): boolean {
+  const step =
+    mean(streak.brightSections, ({ leftLevel, rightLevel }) => leftLevel - rightLevel) ?? 0;
+  return Math.abs(step) >= MAX_EDGE_RATIO * getContrast(streak);
+}
+
+/** Sky between branches has a brighter surround than flanks; the crest of a cloud a darker one. */
+function hasUnevenSurround(streak: Streak, { plane }: StreakScene): boolean {
+  const [leftContrast, rightContrast] = [-1, 1].map((sign) =>
+    getContrast(streak, ({ positionPx, apertureRadiusPx }) => {
+      const { x, y } = getCurvePoint(
+        streak.curve,
+        positionPx,
+        sign * (apertureRadiusPx + SURROUND_OFFSET_PX),
+      );
+      return samplePlane(plane, x, y);
+    }),
+  );
+  const contrast = getContrast(streak);
+  return (
+    (leftContrast + rightContrast) / 2 < MIN_SURROUND_RATIO * contrast ||
+    (leftContrast + rightContrast) / 2 > MAX_SURROUND_RATIO * contrast
+  );
+}
+
+/** Foliage, raindrops and text are full of lines, of which this one does not stand out. */
+function isInClutter(streak: Streak, { plane }: StreakScene): boolean {
+  const deviations = streak.sections.flatMap(({ positionPx, apertureRadiusPx }) =>
+    [-1, 1].map((sign) => {
+      const [inner, middle, outer] = [0, 1, 2].map((step) => {
+        const { x, y } = getCurvePoint(
+          streak.curve,
+          positionPx,
+          sign * (apertureRadiusPx + 1 + step * CLUTTER_STEP_PX),
+        );
+        return samplePlane(plane, x, y);
+      });
+      return Math.abs(middle - (inner + outer) / 2);
+    }),
+  );
+  return getQuantile(deviations, 0.75) > MAX_CLUTTER_RATIO * getContrast(streak);
+}
+
+function isBent({ curve, lengthDeg, totalSigma }: Streak, scene: StreakScene): boolean {
+  if (lengthDeg > MAX_BEND_TEST_LENGTH_DEG) return false;
+  const lengthPx = getCurveLengthPx(curve);
+  const sagittaPx =
+    (fitCurve(measureCentroids(scene, curve), 2).coefficients[2] * lengthPx ** 2) / 4;
+  return Math.abs(sagittaPx) > MAX_BEND_RATIO * lengthPx + BEND_ERROR_PX / totalSigma;
+}
+
+/** Twilight, aurora and moonlit cloud also saturate, but fade slowly to both sides. */
+function isOverexposedSky(
+  { curve, brightSections, saturatedWidthPx }: Streak,
+  { geometry }: StreakScene,
+): boolean {
+  if (saturatedWidthPx === 0) return false;
+  const flankLevel = getMedian(
+    brightSections.map(({ leftLevel, rightLevel }) => Math.max(leftLevel, rightLevel)),
+  );
+  return (
+    flankLevel > MAX_FIREBALL_FLANK_LEVEL ||
+    saturatedWidthPx > MAX_FIREBALL_WIDTH_DEG * geometry.planePxPerDeg ||
+    getCurveLengthPx(curve) < MIN_FIREBALL_ELONGATION * saturatedWidthPx
+  );
+}
+
+/** A straight piece of a bolt, a twig or a letter connects to a ridge that leaves its line. */
+function isBranch(streak: Streak, scene: StreakScene): boolean {
+  if (getElongation(streak, scene) > MAX_BRANCH_ELONGATION) return false;
+  const { ridges } = scene;
+  const { curve, brightSections, saturatedWidthPx } = streak;
+  const points = brightSections.map(({ positionPx }) => getCurvePoint(curve, positionPx));
+  const sigma = getMedian(points.map(({ x, y }) => getRidgeSigma(ridges, x, y)));
+  const minSigma = Math.max(MIN_BRANCH_SIGMA, MIN_BRANCH_STRENGTH_RATIO * sigma);
+  const axisLine = { ...curve, coefficients: [] };
+  const pixels = new Set(points.map(({ x, y }) => Math.round(y) * ridges.width + Math.round(x)));
+  for (const pixel of pixels) {
+    const point = { x: pixel % ridges.width, y: Math.floor(pixel / ridges.width) };
+    if (getRidgeSigma(ridges, point.x, point.y) < minSigma) continue;
+    const nearest = getCurvePoint(axisLine, getCurvePositionPx(curve, point));
+    if (
+      Math.hypot(point.x - nearest.x, point.y - nearest.y) >
+      MAX_BRANCH_DISTANCE_PX + 2 * saturatedWidthPx
+    )
+      return true;
+    pixels
+      .add(pixel - 1)
+      .add(pixel + 1)
+      .add(pixel - ridges.width)
+      .add(pixel + ridges.width);
+  }
+  return false;
+}
+
+/** Cheapest first. */
+const ARTIFACT_TESTS: ArtifactTest[] = [
+  isInsignificant,
+  isDiffuse,
+  isOverexposedSky,
+  isStarChain,
+  isOutsideSky,
+  isEdge,
+  hasUnevenSurround,
+  isGlareSpike,
+  isInClutter,
+  isBent,
+  isBranch,
+];
+/** For what does not move, and so needs no test when there is a previous frame to compare. */
+const STATIC_ARTIFACT_TESTS: ArtifactTest[] = [isNearHorizon, isDomeGlint];
+
+/** Whether `streak` is anything other than the trail of a moving point of light in the sky. */
+export function isArtifact(streak: Streak, scene: StreakScene, hasPreviousFrame: boolean): boolean {
+  const tests = hasPreviousFrame ? ARTIFACT_TESTS : [...ARTIFACT_TESTS, ...STATIC_ARTIFACT_TESTS];
+  return tests.some((test) => test(streak, scene));
+}

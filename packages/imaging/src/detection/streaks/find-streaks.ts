@@ -1,0 +1,125 @@
+import type { PixelPoint } from '@nightdome/contracts';
+import { isArtifact, isOpenSky } from './artifacts.ts';
+import {
+  createSeedCurve,
+  type Curve,
+  getCurveLengthPx,
+  getCurvePoint,
+  listCurvePoints,
+} from './curve.ts';
+import { joinArcs } from './great-circle.ts';
+import { measureStreak, type Streak } from './measure-streak.ts';
+import { findRidgeSeeds, isStaticRidge, type RidgeMap, type StreakSeed } from './ridge-map.ts';
+import type { StreakScene } from './streak-scene.ts';
+import { fitCenterLine, measureCentroids, traceCurve } from './trace-curve.ts';
+
+/** Bounds the time for a frame full of text, branches or raindrops. */
+const MAX_TRACE_COUNT = 400;
+const MAX_STREAK_COUNT = 40;
+/** Coma, trailing and close pairs elongate stars by less than either length. */
+const MIN_LENGTH_DEG = 1.5;
+const MIN_LENGTH_PX = 9;
+const CELL_SIZE_PX = 4;
+const MAX_FRAGMENT_DEVIATION_DEG = 0.25;
+const MAX_FRAGMENT_DEVIATION_RATIO = 0.015;
+/** Cloud, a branch or a blinking light interrupts a trail for at most this share of its span. */
+const MAX_FRAGMENT_GAP_RATIO = 0.45;
+
+/** The cells of a coarse grid that traced curves cover, so that no ridge is traced twice. */
+class CoverageGrid {
+  private readonly columnCount: number;
+  private readonly cells: Uint8Array;
+
+  constructor({ width, height }: RidgeMap) {
+    this.columnCount = Math.ceil(width / CELL_SIZE_PX);
+    this.cells = new Uint8Array(this.columnCount * Math.ceil(height / CELL_SIZE_PX));
+  }
+
+  hasPoint(point: PixelPoint): boolean {
+    return this.cells[this.getCellIndex(point)] === 1;
+  }
+
+  addCurve(curve: Curve): void {
+    for (
+      let positionPx = curve.startPx;
+      positionPx <= curve.endPx;
+      positionPx += CELL_SIZE_PX / 2
+    ) {
+      this.addCrossSection(curve, positionPx, 1);
+    }
+  }
+
+  addStreak({ curve, sections }: Streak): void {
+    for (const { positionPx, apertureRadiusPx } of sections)
+      this.addCrossSection(curve, positionPx, apertureRadiusPx);
+  }
+
+  private addCrossSection(curve: Curve, positionPx: number, radiusPx: number): void {
+    for (let offsetPx = -radiusPx; offsetPx <= radiusPx; offsetPx += CELL_SIZE_PX / 2) {
+      this.cells[this.getCellIndex(getCurvePoint(curve, positionPx, offsetPx))] = 1;
+    }
+  }
+
+  private getCellIndex({ x, y }: PixelPoint): number {
+    return Math.floor(y / CELL_SIZE_PX) * this.columnCount + Math.floor(x / CELL_SIZE_PX);
+  }
+}
+
+function listSeeds({ saturatedAreas, ridges }: StreakScene): StreakSeed[] {
+  const saturatedSeeds = saturatedAreas
+    .filter(({ isElongated }) => isElongated)
+    .map(({ x, y, angleRad, majorRadiusPx }) => ({
+      x,
+      y,
+      angleRad,
+      halfLengthPx: majorRadiusPx / 4,
+    }));
+  return [...saturatedSeeds, ...findRidgeSeeds(ridges)];
+}
+
+function joinFragments(scene: StreakScene, first: Streak, second: Streak): Streak | null {
+  const join = joinArcs(first.directions, second.directions);
+  const maxDeviationDeg = MAX_FRAGMENT_DEVIATION_DEG + MAX_FRAGMENT_DEVIATION_RATIO * join.spanDeg;
+  if (join.deviationDeg > maxDeviationDeg || join.gapDeg > MAX_FRAGMENT_GAP_RATIO * join.spanDeg)
+    return null;
+  const firstCentroids = measureCentroids(scene, first.curve);
+  const secondCentroids = measureCentroids(scene, second.curve);
+  if (join.isFirstReversed) firstCentroids.reverse();
+  if (join.isSecondReversed) secondCentroids.reverse();
+  return measureStreak(scene, fitCenterLine(scene, [...firstCentroids, ...secondCentroids]));
+}
+
+function insertStreak(scene: StreakScene, streaks: readonly Streak[], streak: Streak): Streak[] {
+  for (const [index, other] of streaks.entries()) {
+    const joined = joinFragments(scene, other, streak);
+    if (joined) return insertStreak(scene, streaks.toSpliced(index, 1), joined);
+  }
+  return [...streaks, streak];
+}
+
+/** The trails in `scene` that are not also in the frame of `previousRidges`. */
+export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null): Streak[] {
+  const minLengthPx = Math.max(MIN_LENGTH_PX, MIN_LENGTH_DEG * scene.geometry.planePxPerDeg);
+  const isStatic = (curve: Curve): boolean =>
+    previousRidges !== null && isStaticRidge(listCurvePoints(curve), scene.ridges, previousRidges);
+  const traced = new CoverageGrid(scene.ridges);
+  const accepted = new CoverageGrid(scene.ridges);
+  let streaks: Streak[] = [];
+  let traceCount = 0;
+  for (const seed of listSeeds(scene)) {
+    if (traceCount === MAX_TRACE_COUNT || streaks.length === MAX_STREAK_COUNT) break;
+    if (traced.hasPoint(seed) || accepted.hasPoint(seed)) continue;
+    if (!isOpenSky(scene, seed) || isStatic(createSeedCurve(seed))) continue;
+    traceCount++;
+    const curve = traceCurve(scene, seed);
+    traced.addCurve(curve);
+    if (getCurveLengthPx(curve) < minLengthPx || isStatic(curve)) continue;
+    const points = listCurvePoints(curve);
+    if (points.filter((point) => accepted.hasPoint(point)).length > points.length / 2) continue;
+    const streak = measureStreak(scene, curve);
+    if (isArtifact(streak, scene, previousRidges !== null)) continue;
+    accepted.addStreak(streak);
+    streaks = insertStreak(scene, streaks, streak);
+  }
+  return streaks;
+}

@@ -1,0 +1,52 @@
+import { SECOND_MS } from '@nightdome/contracts';
+import { getQuantile } from '../series.ts';
+import type { StreakClass } from './classify-streak.ts';
+import { getCurveLengthPx } from './curve.ts';
+import { getArcMiddle } from './great-circle.ts';
+import type { Streak } from './measure-streak.ts';
+import type { StreakScene } from './streak-scene.ts';
+import type { SubframeTiming } from './subframe-timing.ts';
+
+/** 35 km/s at a height of 95 km, 45° from the radiant, in the zenith. */
+const TYPICAL_METEOR_SPEED_DEG_S = 15;
+const PEAK_FLUX_QUANTILE = 0.9;
+
+function estimateSpeedPxS(
+  streak: Streak,
+  { type }: StreakClass,
+  timing: SubframeTiming | null,
+  exposureMs: number,
+): number {
+  const [first, last] = [timing?.boundaries[0], timing?.boundaries.at(-1)];
+  if (first && last && first !== last) {
+    return (
+      (Math.abs(last.positionPx - first.positionPx) * SECOND_MS) / (last.timeMs - first.timeMs)
+    );
+  }
+  const lengthPx = getCurveLengthPx(streak.curve);
+  const exposureCount = timing ? timing.lastIndex - timing.firstIndex + 1 : 1;
+  const minSpeedPxS = (lengthPx * SECOND_MS) / (exposureCount * exposureMs);
+  if (type !== 'meteor') return minSpeedPxS;
+  const speedDegS = TYPICAL_METEOR_SPEED_DEG_S * getArcMiddle(streak.directions)[2];
+  return Math.max(minSpeedPxS, (speedDegS * lengthPx) / streak.lengthDeg);
+}
+
+/** The magnitude of a star that is as bright as the source was at its peak. */
+export function estimateMagnitude(
+  { context, plane }: StreakScene,
+  streak: Streak,
+  streakClass: StreakClass,
+  timing: SubframeTiming | null,
+): number | null {
+  const { zeroPointMag, input } = context;
+  if (zeroPointMag === null || !input.exposureMs) return null;
+  const fluxPerPx = getQuantile(
+    streak.brightSections.map(({ flux }) => flux),
+    PEAK_FLUX_QUANTILE,
+  );
+  const pathPx =
+    (estimateSpeedPxS(streak, streakClass, timing, input.exposureMs) * input.exposureMs) /
+    SECOND_MS;
+  const flux = fluxPerPx * pathPx * plane.binFactor ** 2;
+  return flux > 0 ? zeroPointMag - 2.5 * Math.log10(flux) : null;
+}

@@ -1,0 +1,36 @@
+import { mean } from 'd3-array';
+
+const MIN_LENGTH_PX = 24;
+const MIN_CYCLE_COUNT = 3;
+const MAX_PERIOD_PX = 80;
+/** Shifted by one period, a light curve differs from itself by at most this share of the worst. */
+const MAX_PERIOD_DIFFERENCE_RATIO = 0.6;
+/** The pixel grid modulates a steady streak by less than this fraction of its mean. */
+const MIN_MODULATION = 0.12;
+const MIN_MODULATION_SIGMA = 2;
+
+function getMeanDifference(values: readonly number[], lag: number): number {
+  let sum = 0;
+  for (let index = lag; index < values.length; index++)
+    sum += Math.abs(values[index] - values[index - lag]);
+  return sum / (values.length - lag);
+}
+
+/** The spacing of the beads or dashes in `lightCurve`, or null when it has no regular pattern. */
+export function findStrobePeriodPx(lightCurve: readonly number[], noise: number): number | null {
+  if (lightCurve.length < MIN_LENGTH_PX) return null;
+  const minModulation = Math.max(
+    MIN_MODULATION * (mean(lightCurve) ?? 0),
+    MIN_MODULATION_SIGMA * noise,
+  );
+  const maxLag = Math.min(MAX_PERIOD_PX, lightCurve.length / MIN_CYCLE_COUNT);
+  let modulation = 0;
+  for (let lag = 1; lag <= maxLag; lag++) {
+    const difference = getMeanDifference(lightCurve, lag);
+    modulation = Math.max(modulation, difference);
+    const isRepeating =
+      modulation >= minModulation && difference <= MAX_PERIOD_DIFFERENCE_RATIO * modulation;
+    if (isRepeating && difference <= getMeanDifference(lightCurve, lag + 1)) return lag;
+  }
+  return null;
+}
