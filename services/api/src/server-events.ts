@@ -17,6 +17,7 @@ export interface ProcessedFrame {
  */
 export interface ServerEvents {
   jobEnqueued: [];
+  notificationCreated: [{ userId: string }];
   /** Once for each image. Backlogs and imports arrive out of time order. */
   frameProcessed: [ProcessedFrame];
   frameSkipped: [{ camera: CameraRow; image: ImageRow }];

@@ -14,6 +14,8 @@ export const events = sqliteTable(
       .notNull()
       .references(() => nights.id, { onDelete: 'cascade' }),
     type: text().$type<EventType>().notNull(),
+    /** The type before the owner first corrected it; `objectName` belongs to that type. */
+    detectedType: text().$type<EventType>(),
     objectName: text(),
     confidence: real().notNull(),
     /** Best estimate of the time; `startAtMs` to `endAtMs` certainly contains the event. */
@@ -35,6 +37,13 @@ export const events = sqliteTable(
   },
   (table) => [
     index('events_by_camera').on(table.cameraId, table.atMs, table.id),
+    index('events_by_camera_and_type').on(
+      table.cameraId,
+      table.isDismissed,
+      table.type,
+      table.atMs,
+      table.id,
+    ),
     index('events_by_night').on(table.nightId, table.isDismissed, table.type),
     index('events_by_type').on(table.type, table.startAtMs),
     index('events_by_fireball').on(table.fireballId),
@@ -42,3 +51,4 @@ export const events = sqliteTable(
 );
 
 export type EventRow = typeof events.$inferSelect;
+export type NewEventRow = typeof events.$inferInsert;
