@@ -1,3 +1,3 @@
-import type { PushGateway } from '@nightdome/mobile/platform/push-gateway.ts';
+import { createServerPushGateway } from '@nightdome/mobile/services/server-push-gateway.ts';
 
-export const browserPushGateway: PushGateway = {};
+export const browserPushGateway = createServerPushGateway();

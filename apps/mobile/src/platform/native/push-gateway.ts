@@ -1,3 +1,3 @@
-import type { PushGateway } from '../push-gateway.ts';
+import { createServerPushGateway } from '../../services/server-push-gateway.ts';
 
-export const nativePushGateway: PushGateway = {};
+export const nativePushGateway = createServerPushGateway();
