@@ -130,7 +130,7 @@ CREATE TABLE `network_observations` (
 	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `network_observations_by_camera` ON `network_observations` (`camera_id`,`start_at_ms`,`event_id`);--> statement-breakpoint
+CREATE INDEX `network_observations_by_camera` ON `network_observations` (`camera_id`);--> statement-breakpoint
 CREATE INDEX `network_observations_by_time` ON `network_observations` (`start_at_ms`);--> statement-breakpoint
 CREATE TABLE `heartbeats` (
 	`camera_id` text PRIMARY KEY NOT NULL,
