@@ -143,15 +143,13 @@ export const fireballSchema = publicFireballSchema.extend({
 });
 export type Fireball = z.infer<typeof fireballSchema>;
 
-const fireballQuerySchema = pageQuerySchema.extend({ status: fireballStatusSchema.optional() });
-
 export const fireballRoutes = {
   listFireballs: {
     method: 'GET',
     path: '/fireballs',
     access: 'visitor',
     summary: "The network's fireballs, newest first",
-    query: fireballQuerySchema,
+    query: pageQuerySchema.extend({ status: fireballStatusSchema.optional() }),
     response: createPageSchema(publicFireballSchema),
   },
   getFireball: {
@@ -167,14 +165,6 @@ export const fireballRoutes = {
     access: 'user',
     summary: "One fireball, with the user's own contributions identified",
     response: fireballSchema,
-  },
-  listCameraFireballs: {
-    method: 'GET',
-    path: '/cameras/:id/fireballs',
-    access: 'user',
-    summary: 'The fireballs that a camera took part in, newest first',
-    query: fireballQuerySchema,
-    response: createPageSchema(fireballSchema),
   },
   exportEventEcsv: {
     method: 'GET',

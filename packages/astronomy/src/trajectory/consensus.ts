@@ -36,9 +36,11 @@ export interface MatchingRules {
   maxTimeGapMs: number;
   /** Shared part of two stretches of the path, relative to the shorter; negative for a gap. */
   minOverlapFraction: number;
+  /** The same for a further station, which also has to lie on the path. */
+  minSupporterOverlapFraction: number;
   /** Lowest plausible height of the highest observed point. */
   minStartHeightKm: number;
-  /** Limits on the ratios between the two stretches that propose a path. */
+  /** The two stretches that propose a path must agree in speed or, without timing, in length. */
   maxLengthRatio: number;
   maxSpeedRatio: number;
 }
@@ -47,15 +49,17 @@ export interface MatchingRules {
 export const NETWORK_MATCHING_RULES: MatchingRules = {
   maxTimeGapMs: FIREBALL_PAIRING_WINDOW_MS,
   minOverlapFraction: 0.6,
+  minSupporterOverlapFraction: -0.5,
   minStartHeightKm: 45,
   maxLengthRatio: 3,
-  maxSpeedRatio: 1.25,
+  maxSpeedRatio: 1.4,
 };
 
 /** For records that a person selected, from free-running clocks and narrow fields of view. */
 export const CURATED_MATCHING_RULES: MatchingRules = {
   maxTimeGapMs: 5 * MINUTE_MS,
   minOverlapFraction: -5,
+  minSupporterOverlapFraction: -Infinity,
   minStartHeightKm: 20,
   maxLengthRatio: Infinity,
   maxSpeedRatio: Infinity,
@@ -166,9 +170,10 @@ function createHypothesis(pair: [Station, Station], rules: MatchingRules): Hypot
   const shared = { startKm: Math.max(a.startKm, b.startKm), endKm: Math.min(a.endKm, b.endKm) };
   const lengthsKm = [a, b].map(({ startKm, endKm }) => endKm - startKm);
   const speeds = pair.map((station) => getMeanSpeedKmMs(line, station, shared));
-  if (exceedsRatio(lengthsKm, rules.maxLengthRatio) || exceedsRatio(speeds, rules.maxSpeedRatio)) {
-    return null;
-  }
+  const isMismatch = speeds.every(Number.isFinite)
+    ? exceedsRatio(speeds, rules.maxSpeedRatio)
+    : exceedsRatio(lengthsKm, rules.maxLengthRatio);
+  if (isMismatch) return null;
   const span = { startKm: Math.min(a.startKm, b.startKm), endKm: Math.max(a.endKm, b.endKm) };
   return { line, pair, span };
 }
@@ -189,7 +194,9 @@ function rankPairs(stations: Station[], rules: MatchingRules): [Station, Station
 function isSupporter(station: Station, hypothesis: Hypothesis, rules: MatchingRules): boolean {
   if (!hypothesis.pair.some((member) => areSimultaneous(member, station, rules))) return false;
   const segment = findSegment(hypothesis.line, station);
-  return !!segment && getOverlapFraction(segment, hypothesis.span) >= rules.minOverlapFraction;
+  return (
+    !!segment && getOverlapFraction(segment, hypothesis.span) >= rules.minSupporterOverlapFraction
+  );
 }
 
 /**

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 /** A hundred times the longest real record. */
 export const MAX_TABLE_TEXT_LENGTH = 4_000_000;
+const MAX_LINE_COUNT = 20_000;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -85,7 +86,9 @@ export function parseTextTable<Column extends string>(
   if (text.length > MAX_TABLE_TEXT_LENGTH) {
     throw new FileFormatError(`the text exceeds ${MAX_TABLE_TEXT_LENGTH} characters`);
   }
-  const lines = text.split(/\r\n|\r|\n/);
+  const lines = text.split(/\r\n|\r|\n/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT)
+    throw new FileFormatError(`the text exceeds ${MAX_LINE_COUNT} lines`);
   const { lineIndex, delimiter, headerNames } = findHeader(lines, Object.values(columns));
   const columnIndices = Object.entries<ColumnDefinition>(columns).map(
     ([column, definition]) => [column, findColumnIndex(headerNames, definition)] as const,

@@ -44,7 +44,16 @@ export function MapFrame({
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radii.tile, pointerEvents: 'none' },
-  footer: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.sm },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.map.land,
+    opacity: 0.9,
+  },
   scaleBar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.map.label },
   scaleLabel: { color: colors.map.label },
   credit: { flex: 1, textAlign: 'right', fontSize: 11, color: colors.map.label },

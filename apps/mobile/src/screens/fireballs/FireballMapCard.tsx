@@ -55,7 +55,7 @@ export function FireballMapCard({ fireball }: { fireball: PublicFireball }): Rea
   );
   return (
     <Card style={styles.card}>
-      <View onLayout={handleLayout} style={styles.map}>
+      <View testID="map-container" onLayout={handleLayout} style={styles.map}>
         {size.width > 0 && <MapView {...layers} {...size} />}
       </View>
       {fireball.fallArea && (

@@ -1,4 +1,4 @@
-import type { LocalTimeRules, PublicFireball } from '@nightdome/contracts';
+import type { PublicFireball } from '@nightdome/contracts';
 import { radii } from '@nightdome/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -18,12 +18,7 @@ import { formatFireballTime } from './format-fireball.ts';
 
 const THUMBNAIL_SIZE = 56;
 
-interface FireballRowProps {
-  fireball: PublicFireball;
-  timeRules?: LocalTimeRules;
-}
-
-export function FireballRow({ fireball, timeRules = UTC_RULES }: FireballRowProps): ReactNode {
+export function FireballRow({ fireball }: { fireball: PublicFireball }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
@@ -45,7 +40,7 @@ export function FireballRow({ fireball, timeRules = UTC_RULES }: FireballRowProp
           <IconTile icon="meteor" tone="warning" size={THUMBNAIL_SIZE} />
         )}
         <Stack gap="xxs" isFlexible>
-          <Text variant="label">{formatFireballTime(at, timeRules)}</Text>
+          <Text variant="label">{formatFireballTime(at, UTC_RULES)}</Text>
           <Text variant="caption">
             {status === 'solved' ? summary : t(`fireballs.unsolved.${status}`)}
           </Text>

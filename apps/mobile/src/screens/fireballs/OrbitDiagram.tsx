@@ -16,7 +16,8 @@ const PLANETS = [
   { name: 'mars', radiusAu: 1.52 },
   { name: 'jupiter', radiusAu: 5.2 },
 ] as const;
-const VIEW_RADIUS_AU = { min: 1.8, max: 5.4 };
+const MARGIN_PT = 20;
+const MAX_FITTED_DISTANCE_AU = 10;
 const MAX_DRAWN_DISTANCE_AU = 40;
 
 /** Negative on the part of a hyperbola that the body never reaches. */
@@ -41,21 +42,46 @@ function projectOntoEcliptic(orbit: MeteoroidOrbit, anomalyDeg: number): readonl
   return rotateVector(inclined, [0, 0, 1], orbit.ascendingNodeDeg * RADIANS_PER_DEGREE);
 }
 
+function listAnomaliesDeg(orbit: MeteoroidOrbit, maxDistanceAu: number): number[] {
+  return range(-180, 181).filter((anomalyDeg) => {
+    const distanceAu = getSunDistanceAu(orbit, anomalyDeg);
+    return distanceAu > 0 && distanceAu < maxDistanceAu;
+  });
+}
+
+/** The square that holds the orbit of Mars and the inner part of `orbit`. */
+function getViewExtent(orbit: MeteoroidOrbit): { middleAu: number[]; sizeAu: number } {
+  const points = listAnomaliesDeg(orbit, MAX_FITTED_DISTANCE_AU).map((anomalyDeg) =>
+    projectOntoEcliptic(orbit, anomalyDeg),
+  );
+  const { radiusAu } = PLANETS[1];
+  const extents = [0, 1].map((axis) => {
+    const values = points.map((point) => point[axis]);
+    return [Math.min(-radiusAu, ...values), Math.max(radiusAu, ...values)];
+  });
+  return {
+    middleAu: extents.map(([min, max]) => (min + max) / 2),
+    sizeAu: Math.max(...extents.map(([min, max]) => max - min)),
+  };
+}
+
 export function OrbitDiagram({ orbit }: { orbit: MeteoroidOrbit }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sky } = useTheme().colors;
   const [{ width }, handleLayout] = useElementSize();
-  const anomaliesDeg = range(-180, 181).filter(
-    (anomalyDeg) => 1 / getSunDistanceAu(orbit, anomalyDeg) > 1 / MAX_DRAWN_DISTANCE_AU,
-  );
-  const extentAu = Math.max(VIEW_RADIUS_AU.min, getSunDistanceAu(orbit, anomaliesDeg[0]));
-  const pointsPerAu = (HEIGHT / 2 - 14) / Math.min(extentAu, VIEW_RADIUS_AU.max);
-  const center = { cx: width / 2, cy: HEIGHT / 2 };
+  const anomaliesDeg = listAnomaliesDeg(orbit, MAX_DRAWN_DISTANCE_AU);
+  const { middleAu, sizeAu } = getViewExtent(orbit);
+  const pointsPerAu = (HEIGHT - 2 * MARGIN_PT) / sizeAu;
+  const center = {
+    cx: width / 2 - middleAu[0] * pointsPerAu,
+    cy: HEIGHT / 2 + middleAu[1] * pointsPerAu,
+  };
   const getPoint = (anomalyDeg: number): typeof center => {
     const [x, y] = projectOntoEcliptic(orbit, anomalyDeg);
     return { cx: center.cx + x * pointsPerAu, cy: center.cy - y * pointsPerAu };
   };
+  const labelSide = middleAu[0] < 0 ? -1 : 1;
   // The body met the Earth at the node that lies 1 AU from the Sun.
   const encounterDeg = least(
     [-orbit.argumentOfPerihelionDeg, 180 - orbit.argumentOfPerihelionDeg],
@@ -81,9 +107,9 @@ export function OrbitDiagram({ orbit }: { orbit: MeteoroidOrbit }): ReactNode {
             />
             {name !== 'earth' && (
               <Text
-                x={center.cx}
-                y={center.cy - radiusAu * pointsPerAu - 4}
-                textAnchor="middle"
+                x={center.cx + labelSide * (radiusAu * pointsPerAu + 4)}
+                y={center.cy + 4}
+                textAnchor={labelSide > 0 ? 'start' : 'end'}
                 fontFamily={fontFamilies.regular}
                 fontSize={11}
                 fill={sky.label}

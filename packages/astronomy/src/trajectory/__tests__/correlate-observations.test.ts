@@ -72,6 +72,15 @@ describe('correlateObservations', () => {
     expect(summarizeGroups(observations)).toEqual([[null, 0, 1, 2]]);
   });
 
+  it('joins the two parts of a meteor that spans two frames of one camera', () => {
+    const observations = [
+      observeMeteoroid(meteor, SITES[0], { fractions: [0, 0.7], isTimed: false }),
+      observeMeteoroid(meteor, SITES[0], { fractions: [0.75, 1], isTimed: false }),
+      observeMeteoroid(meteor, SITES[1], { fractions: [0, 0.7], isTimed: false }),
+    ];
+    expect(summarizeGroups(observations)).toEqual([[null, 0, 1, 2]]);
+  });
+
   it('reports an observation without directions as not calibrated', () => {
     const [first, second] = observeFromSites(meteor, SITES.slice(0, 2));
     expect(summarizeGroups([first, { ...second, points: [] }])).toEqual([

@@ -108,6 +108,7 @@ describe('parseEcsv', () => {
   });
 
   it('refuses oversized text', () => {
+    expect(() => parseEcsv(ECSV + '\n'.repeat(20_000), 'file')).toThrow('exceeds 20000 lines');
     expect(() => parseEcsv(ECSV.padEnd(MAX_TABLE_TEXT_LENGTH + 1), 'file')).toThrow('exceeds');
   });
 

@@ -1,10 +1,8 @@
 import { formatEcsv, formatEcsvFileName } from '@nightdome/astronomy';
 import { ApiError } from '@nightdome/contracts';
-import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import type { UserRow } from '../accounts/tables.ts';
-import { cameras } from '../cameras/tables.ts';
-import { events } from '../events/tables.ts';
+import { getOwnedEvent } from '../events/event-queries.ts';
 import { convertEventToObservation, findContribution } from './contributions.ts';
 import { getCalibrationRmsDeg } from './network-membership.ts';
 
@@ -14,14 +12,7 @@ export function exportEventEcsv(
   user: UserRow,
   eventId: string,
 ): { fileName: string; text: string } {
-  const row = context.database
-    .select({ event: events, camera: cameras })
-    .from(events)
-    .innerJoin(cameras, eq(cameras.id, events.cameraId))
-    .where(and(eq(events.id, eventId), eq(cameras.ownerId, user.id)))
-    .get();
-  if (!row) throw new ApiError('NOT_FOUND', 'Event not found');
-  const { event, camera } = row;
+  const { event, camera } = getOwnedEvent(context, user, eventId);
   if (event.track.length < 2) {
     throw new ApiError('EVENT_HAS_NO_TRACK', 'The event is not a streak from a calibrated camera');
   }

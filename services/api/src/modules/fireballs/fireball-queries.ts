@@ -6,22 +6,13 @@ import {
   type RouteOutput,
   type Routes,
 } from '@nightdome/contracts';
-import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { createCursorCondition, createPage } from '../../database/pagination.ts';
-import { events } from '../events/tables.ts';
 import { getPendingCutoffMs, serializeFireballs } from './serialize-fireball.ts';
-import { fireballs, networkObservations } from './tables.ts';
+import { fireballs } from './tables.ts';
 
-/** Selects the fireballs that the camera `cameraId` contributed to. */
-export function createContributorCondition({ database }: ServerContext, cameraId: string): SQL {
-  const fireballIds = database
-    .select({ id: events.fireballId })
-    .from(networkObservations)
-    .innerJoin(events, eq(events.id, networkObservations.eventId))
-    .where(eq(networkObservations.cameraId, cameraId));
-  return inArray(fireballs.id, fireballIds);
-}
+type ListQuery = RouteOutput<Routes['listFireballs'], 'query'>;
 
 function createStatusCondition(context: ServerContext, status: FireballStatus): SQL | undefined {
   if (status === 'solved') return isNull(fireballs.reason);
@@ -32,18 +23,15 @@ function createStatusCondition(context: ServerContext, status: FireballStatus): 
   );
 }
 
-/** All fireballs as a visitor sees them, or those of `camera` as its owner does. */
-export function listFireballs(
+export function listPublicFireballs(
   context: ServerContext,
-  { status, cursor, limit }: RouteOutput<Routes['listFireballs'], 'query'>,
-  camera?: { id: string; ownerId: string | null },
+  { status, cursor, limit }: ListQuery,
 ): Page<Fireball> {
   const rows = context.database
     .select()
     .from(fireballs)
     .where(
       and(
-        camera && createContributorCondition(context, camera.id),
         status && createStatusCondition(context, status),
         createCursorCondition(cursor, fireballs.atMs, fireballs.id),
       ),
@@ -51,13 +39,13 @@ export function listFireballs(
     .orderBy(desc(fireballs.atMs), desc(fireballs.id))
     .limit(limit + 1)
     .all();
-  const { items, nextCursor } = createPage(
+  const page = createPage(
     rows,
     limit,
     ({ atMs, id }) => [atMs, id],
     (row) => row,
   );
-  return { items: serializeFireballs(context, items, camera?.ownerId ?? null), nextCursor };
+  return { ...page, items: serializeFireballs(context, page.items, null) };
 }
 
 export function getFireball(context: ServerContext, id: string, viewerId: string | null): Fireball {

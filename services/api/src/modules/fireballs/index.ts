@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context.ts';
 import type { ServerModule } from '../../server-module.ts';
 import { correlateEventJob } from './correlate-event-job.ts';
 import { exportEventEcsv } from './export-ecsv.ts';
-import { getFireball, listFireballs } from './fireball-queries.ts';
+import { getFireball, listPublicFireballs } from './fireball-queries.ts';
 import { anonymizeContributions, submitEvent } from './network-membership.ts';
 
 export function createFireballsModule(context: ServerContext): ServerModule {
@@ -12,8 +12,7 @@ export function createFireballsModule(context: ServerContext): ServerModule {
 
   return {
     handlers: {
-      listFireballs: ({ query }) => listFireballs(context, query),
-      listCameraFireballs: ({ query, camera }) => listFireballs(context, query, camera),
+      listFireballs: ({ query }) => listPublicFireballs(context, query),
       getFireball: ({ params }) => getFireball(context, params.id, null),
       getAccountFireball: ({ params, user }) => getFireball(context, params.id, user.id),
       exportEventEcsv({ params, user, response }) {

@@ -1,12 +1,11 @@
 import { FIREBALL_PAIRING_WINDOW_MS } from '@nightdome/contracts';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import type { CameraRow } from '../cameras/tables.ts';
-import type { EventRow } from '../events/tables.ts';
+import { type EventRow, events } from '../events/tables.ts';
 import { getSkyNow } from '../sky-now/sky-now-store.ts';
 import { findContribution, isMeteorEvent } from './contributions.ts';
 import { enqueueCorrelation, MAX_EVENT_INTERVAL_MS } from './correlate-event-job.ts';
-import { createContributorCondition } from './fireball-queries.ts';
 import { fireballs, networkObservations } from './tables.ts';
 
 /** Typical of an all-sky lens; applies when a detection arrives before its camera's first report. */
@@ -45,12 +44,15 @@ export function submitEvent(context: ServerContext, camera: CameraRow, event: Ev
 }
 
 /** Reduces each contribution of `camera` to a count on its fireball. */
-export function anonymizeContributions(context: ServerContext, camera: CameraRow): void {
-  const { database } = context;
+export function anonymizeContributions({ database }: ServerContext, camera: CameraRow): void {
+  const fireballIds = database
+    .select({ id: events.fireballId })
+    .from(events)
+    .where(eq(events.cameraId, camera.id));
   database
     .update(fireballs)
     .set({ deletedCameraCount: sql`${fireballs.deletedCameraCount} + 1` })
-    .where(createContributorCondition(context, camera.id))
+    .where(inArray(fireballs.id, fireballIds))
     .run();
   database.delete(networkObservations).where(eq(networkObservations.cameraId, camera.id)).run();
 }

@@ -5,6 +5,7 @@ import {
   type FireballContributor,
   type FireballStatus,
   formatTimestamp,
+  roundPublicCoordinate,
 } from '@nightdome/contracts';
 import { group, sort } from 'd3-array';
 import type { ServerContext } from '../../context.ts';
@@ -51,8 +52,8 @@ function serializeContributor(
     ...ANONYMOUS_CONTRIBUTOR,
     camera: {
       ...identity,
-      lat: Math.round(site.lat * 10) / 10,
-      lon: Math.round(site.lon * 10) / 10,
+      lat: roundPublicCoordinate(site.lat),
+      lon: roundPublicCoordinate(site.lon),
     },
     imageUrl: createMediaUrl(context, event.cropKey, 'network'),
     residualDeg,
