@@ -45,6 +45,8 @@ export const satellitePassSchema = satelliteIdentitySchema.extend({
 export type SatellitePass = z.infer<typeof satellitePassSchema>;
 
 export const visiblePassSchema = satellitePassSchema.extend({
+  /** Azimuth at `maxAt`. */
+  maxAzimuthDeg: z.number(),
   visibleStartAt: timestampSchema,
   visibleEndAt: timestampSchema,
   /** Directions at equal time steps from `startAt` to `endAt`. */

@@ -31,7 +31,12 @@ export function createElementSetSchema(): z.ZodType<ElementSet> {
   const epochPattern = z.regexes.datetime({ offset: true });
   const angleSchema = z.preprocess(convertDecimalText, z.number().min(-360).max(360));
   return z.object({
-    OBJECT_NAME: z.string().trim().max(MAX_NAME_LENGTH).default(''),
+    OBJECT_NAME: z
+      .string()
+      .trim()
+      .max(MAX_NAME_LENGTH)
+      .nullish()
+      .transform((name) => name ?? ''),
     NORAD_CAT_ID: createNoradIdSchema(),
     EPOCH: z
       .string()

@@ -34,7 +34,9 @@ function parseByFormat(text: string): Partial<OrbitFileContent> {
 
   const lines = text.split(/\r\n?|\n/);
   const preamble = lines.slice(0, MAX_PREAMBLE_LINE_COUNT);
-  const ommHeaderIndex = preamble.findIndex((line) => /mean[_ ]motion/i.test(line));
+  const ommHeaderIndex = preamble.findIndex(
+    (line) => /mean[_ ]motion/i.test(line) && /epoch/i.test(line),
+  );
   if (ommHeaderIndex >= 0) {
     return { elementSets: parseCsvRecords(createElementSetSchema(), lines, ommHeaderIndex) };
   }
@@ -50,8 +52,10 @@ function parseByFormat(text: string): Partial<OrbitFileContent> {
  * invalid record rejects the whole text with an `OrbitFileError`, as it marks a failed download.
  */
 export function parseOrbitFile(text: string): OrbitFileContent {
-  // NFKC maps the no-break spaces of text copied from a web page to ASCII spaces.
-  const { elementSets = [], standardMagnitudes = [] } = parseByFormat(text.normalize('NFKC'));
+  // A TLE copied from a web page is aligned with no-break spaces.
+  const { elementSets = [], standardMagnitudes = [] } = parseByFormat(
+    text.replaceAll('\u00A0', ' '),
+  );
   if (elementSets.length + standardMagnitudes.length === 0) {
     throw new OrbitFileError(
       'No OMM CSV, OMM JSON, TLE or standard magnitude records; ' +

@@ -4,6 +4,7 @@ import {
   filterByElementAge,
   getBrightestPossibleMagnitude,
   getEnuOffsetKm,
+  observeSatellites,
   type PassVisibility,
   type PredictedPass,
   predictSatellitePasses,
@@ -57,8 +58,10 @@ export function listVisiblePasses(
     .sort((a, b) => a.startMs - b.startMs)
     .map((pass) => ({
       ...serializePass(pass),
+      maxAzimuthDeg: observeSatellites([pass.satellite], site, pass.maxMs)[0].azimuthDeg,
       visibleStartAt: formatTimestamp(pass.visibility.startMs),
       visibleEndAt: formatTimestamp(pass.visibility.endMs),
       skyPath: sampleSkyPath(pass, site),
-    }));
+    }))
+    .filter(({ skyPath }) => skyPath.length > 0);
 }

@@ -1,0 +1,6 @@
+import type { Camera, SatelliteOverview } from '@nightdome/contracts';
+
+export interface SegmentProps {
+  camera: Camera;
+  overview: SatelliteOverview;
+}
