@@ -9,7 +9,7 @@ export type EventKind = EventType | 'fireball';
 
 export const EVENT_ICONS = {
   meteor: 'star-shooting-outline',
-  fireball: 'meteor',
+  fireball: 'fire',
   aurora: 'aurora',
   lightning: 'lightning-bolt-outline',
   satellite: 'satellite-variant',

@@ -24,7 +24,10 @@ export function LastNightCard({
     <Card
       title={t('publicPages.lastNight')}
       accessory={
-        <Pill icon="meteor" label={t('events.meteorCount', { count: lastNight.meteorCount })} />
+        <Pill
+          icon="star-shooting-outline"
+          label={t('events.meteorCount', { count: lastNight.meteorCount })}
+        />
       }
     >
       <TimelapsePlayer

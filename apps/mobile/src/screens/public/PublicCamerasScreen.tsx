@@ -29,7 +29,7 @@ export function PublicCamerasScreen(): ReactNode {
       header={
         <Group>
           <Row
-            icon="meteor"
+            icon="fire"
             tone="warning"
             title={t('publicPages.fireballs')}
             caption={t('publicPages.fireballsCaption')}
