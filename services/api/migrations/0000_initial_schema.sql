@@ -256,6 +256,41 @@ CREATE TABLE `enrollment_tokens` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `enrollment_tokens_tokenHash_unique` ON `enrollment_tokens` (`token_hash`);--> statement-breakpoint
+CREATE TABLE `hourly_rollups` (
+	`camera_id` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`night_date` text NOT NULL,
+	`lighting` text NOT NULL,
+	`cloud_pct` real,
+	`temp_c` real,
+	`sky_brightness` real,
+	`aggregate` text NOT NULL,
+	PRIMARY KEY(`camera_id`, `start_ms`),
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `hourly_rollups_by_night` ON `hourly_rollups` (`camera_id`,`night_date`,`lighting`,`cloud_pct`,`sky_brightness`) WHERE lighting <> 'day';--> statement-breakpoint
+CREATE TABLE `nightly_rollups` (
+	`camera_id` text NOT NULL,
+	`night_date` text NOT NULL,
+	`aggregate` text NOT NULL,
+	PRIMARY KEY(`camera_id`, `night_date`),
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `readings` (
+	`camera_id` text NOT NULL,
+	`at_ms` integer NOT NULL,
+	`sky_brightness` real,
+	`temp_c` real,
+	`humidity_pct` real,
+	`star_count` integer,
+	`star_fwhm_px` real,
+	`cloud_pct` real,
+	PRIMARY KEY(`camera_id`, `at_ms`),
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `latest_reports` (
 	`camera_id` text PRIMARY KEY NOT NULL,
 	`measured_at_ms` integer NOT NULL,
@@ -284,5 +319,25 @@ CREATE TABLE `sync_api_stations` (
 	`uptime_s` real,
 	`dew_heater_on` integer,
 	`clock_leads_ms` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `forecasts` (
+	`camera_id` text NOT NULL,
+	`issued_at_ms` integer NOT NULL,
+	`horizon` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`cloud_pct` real NOT NULL,
+	`initial_cloud_pct` real NOT NULL,
+	PRIMARY KEY(`camera_id`, `issued_at_ms`, `horizon`),
+	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `nowcasts` (
+	`camera_id` text PRIMARY KEY NOT NULL,
+	`issued_at_ms` integer NOT NULL,
+	`is_oriented` integer NOT NULL,
+	`nowcast` text,
 	FOREIGN KEY (`camera_id`) REFERENCES `cameras`(`id`) ON UPDATE no action ON DELETE cascade
 );
