@@ -1,2 +1,3 @@
 export * from './frame-analyzer.ts';
 export * from './types.ts';
+export { getMidExposureMs } from './frame-scene.ts';

@@ -1,3 +1,5 @@
+import type { PixelPoint } from '@nightdome/contracts';
+
 /** Square cells over the full frame, in row order: 1 for sky, 0 for border, ground or text. */
 export interface SkyMask {
   /** Edge of a cell in full-frame pixels. */
@@ -7,9 +9,23 @@ export interface SkyMask {
   cells: Uint8Array;
 }
 
+/** Index of the cell that holds the full-frame pixel (`x`, `y`); -1 outside the mask. */
+export function getCellIndex(mask: SkyMask, x: number, y: number): number {
+  const column = Math.floor(x / mask.cellSizePx);
+  const row = Math.floor(y / mask.cellSizePx);
+  const isInside = column >= 0 && column < mask.columnCount && row >= 0 && row < mask.rowCount;
+  return isInside ? row * mask.columnCount + column : -1;
+}
+
+export function getCellCenter({ cellSizePx, columnCount }: SkyMask, index: number): PixelPoint {
+  return {
+    x: ((index % columnCount) + 0.5) * cellSizePx,
+    y: (Math.floor(index / columnCount) + 0.5) * cellSizePx,
+  };
+}
+
 /** Whether the full-frame pixel (`x`, `y`) shows sky. False outside the frame. */
 export function isSkyPixel(mask: SkyMask, x: number, y: number): boolean {
-  const column = Math.floor(x / mask.cellSizePx);
-  if (column < 0 || column >= mask.columnCount) return false;
-  return mask.cells[Math.floor(y / mask.cellSizePx) * mask.columnCount + column] === 1;
+  const index = getCellIndex(mask, x, y);
+  return index >= 0 && mask.cells[index] === 1;
 }
