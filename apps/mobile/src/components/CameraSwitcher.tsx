@@ -67,7 +67,6 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     borderRadius: radii.control,
@@ -75,5 +74,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.surfaceBorder,
     backgroundColor: colors.surfaceRaised,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, paddingRight: spacing.sm },
 }));

@@ -22,15 +22,20 @@ function HeaderContent({
   variant,
 }: HeaderProps & { variant: 'pageTitle' | 'barTitle' }): ReactNode {
   const isText = typeof subtitle === 'string';
+  const hasControl = Boolean(subtitle) && !isText;
   return (
     <>
-      <Stack gap="none" style={[styles.titles, subtitle && !isText ? styles.fixedTitles : null]}>
+      <Stack gap="none" style={hasControl ? styles.fixedTitles : styles.titles}>
         <Text variant={variant} isHeading numberOfLines={2}>
           {title}
         </Text>
         {isText && <Text variant="caption">{subtitle}</Text>}
       </Stack>
-      {!isText && subtitle}
+      {hasControl && (
+        <Stack direction="row" justify="flex-end" isFlexible>
+          {subtitle}
+        </Stack>
+      )}
       {actions}
     </>
   );
@@ -60,6 +65,6 @@ export function BackHeader(props: HeaderProps): ReactNode {
 const styles = StyleSheet.create({
   tabHeader: { minHeight: 50 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.sm },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  fixedTitles: { flexShrink: 0, maxWidth: '55%' },
+  titles: { flex: 1 },
+  fixedTitles: { maxWidth: '55%' },
 });

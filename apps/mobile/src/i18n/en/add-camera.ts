@@ -4,15 +4,15 @@ export const addCamera = {
   sources: {
     imageUrl: {
       title: 'Image address (Type B)',
-      caption: 'Allsky, or any camera with a picture on the web',
+      caption: 'Allsky, or any picture on the web',
     },
     polled: {
       title: 'indi-allsky (Type A)',
-      caption: 'Reachable from the internet, with three values',
+      caption: 'Reachable from the internet',
     },
     pushed: {
       title: 'indi-allsky behind a router',
-      caption: 'The camera uploads by itself. No port forwarding',
+      caption: 'Uploads without port forwarding',
     },
   },
   cameraGroup: 'Camera',

@@ -14,7 +14,7 @@ export const appSettings = {
   imperial: 'Imperial',
   imperialCaption: '°F, feet, miles',
   signOut: 'Sign out',
-  signOutCaption: 'Also removes the saved pictures from this device',
+  signOutCaption: 'Also clears the offline copies on this device',
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:

@@ -11,7 +11,7 @@ export const signIn = {
   serverMessage: 'Anyone can host Nightdome. Enter the address of the server that you use.',
   connect: 'Connect',
   visitor: 'Continue as visitor',
-  visitorCaption: 'Public cameras and fireballs, no account needed',
+  visitorCaption: 'Browse public cameras and fireballs',
   codeTitle: 'Check your email',
   codeSent: 'Enter the code that we sent to {{email}}. It is valid for 10 minutes.',
   code: 'Sign-in code',

@@ -33,7 +33,7 @@ export function CamerasScreen(): ReactNode {
           onPress={() => navigation.navigate('PublicCameras')}
         />
         <Row
-          icon="meteor"
+          icon="fire"
           tone="warning"
           title={t('cameras.fireballs')}
           caption={t('cameras.fireballsCaption')}
