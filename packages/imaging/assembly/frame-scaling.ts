@@ -48,24 +48,42 @@ export function resampleRow(
       : i8x16(0, 64, 3, 64, 1, 64, 4, 64, 2, 64, 5, 64, 64, 64, 64, 64);
   const secondPairMask = i8x16.add(firstPairMask, i8x16.splat(i8(channelCount * 2)));
   const rounding = i32x4.splat(2048);
-  const groupBytes = channelCount * 4;
-  for (const end = starts + outputWidth * 4; starts < end; starts += 4) {
-    let address = source + usize(load<i32>(starts)) * channelCount;
-    let sum = rounding;
-    let remainingCount = groupCount;
-    do {
-      const pixels = v128.load(address);
-      const firstPair = i8x16.swizzle(pixels, firstPairMask);
-      const secondPair = i8x16.swizzle(pixels, secondPairMask);
-      sum = i32x4.add(sum, i32x4.dot_i16x8_s(firstPair, v128.load32_splat(weights)));
-      sum = i32x4.add(sum, i32x4.dot_i16x8_s(secondPair, v128.load32_splat(weights, 4)));
-      address += groupBytes;
-      weights += 8;
-    } while (--remainingCount > 0);
-    const result = i32x4.shr_s(sum, 12);
-    v128.store32_lane(output, narrowToBytes(result, result), 0);
-    output += outputStride;
+  const weightBytes = groupCount * 8;
+  // Two pixels at a time share the loop's overhead and the final narrowing.
+  for (const end = starts + outputWidth * 4; starts < end; starts += 8) {
+    const left = source + usize(load<i32>(starts)) * channelCount;
+    const right = source + usize(load<i32>(min(starts + 4, end - 4))) * channelCount;
+    let leftSum = sumGroup(left, weights, firstPairMask, secondPairMask);
+    let rightSum = sumGroup(right, weights + weightBytes, firstPairMask, secondPairMask);
+    for (let group: usize = 1; group < groupCount; group++) {
+      const offset = group * channelCount * 4;
+      const groupWeights = weights + group * 8;
+      leftSum = i32x4.add(
+        leftSum,
+        sumGroup(left + offset, groupWeights, firstPairMask, secondPairMask),
+      );
+      rightSum = i32x4.add(
+        rightSum,
+        sumGroup(right + offset, groupWeights + weightBytes, firstPairMask, secondPairMask),
+      );
+    }
+    const pair = narrowToBytes(
+      i32x4.shr_s(i32x4.add(leftSum, rounding), 12),
+      i32x4.shr_s(i32x4.add(rightSum, rounding), 12),
+    );
+    v128.store32_lane(output, pair, 0);
+    v128.store32_lane(output + outputStride, pair, 1);
+    output += 2 * outputStride;
+    weights += 2 * weightBytes;
   }
+}
+
+function sumGroup(address: usize, weights: usize, firstPairMask: v128, secondPairMask: v128): v128 {
+  const pixels = v128.load(address);
+  return i32x4.add(
+    i32x4.dot_i16x8_s(i8x16.swizzle(pixels, firstPairMask), v128.load32_splat(weights)),
+    i32x4.dot_i16x8_s(i8x16.swizzle(pixels, secondPairMask), v128.load32_splat(weights, 4)),
+  );
 }
 
 /** Converts two rows of at least 8 four-byte pixels to limited-range BT.709 with 4:2:0 chroma. */

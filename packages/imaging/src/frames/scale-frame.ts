@@ -136,30 +136,31 @@ export function scaleFrame(displayFrame: Frame, format: FrameFormat): Frame {
 
 /**
  * Scales like `scaleFrame`, multiplies by `gain` (below 8) and converts to planar limited-range
- * BT.709 YUV 4:2:0. `size` must be even and at least 8 pixels wide.
+ * BT.709 YUV 4:2:0. `size` must be even and at least 8 pixels wide. The result lies in scratch
+ * memory, so the next `reserveScratch` invalidates it.
  */
-export function convertToYuv420(displayFrame: Frame, size: FrameSize, gain: number): Buffer {
+export function convertToYuv420(displayFrame: Frame, size: FrameSize, gain: number): Uint8Array {
   const { width, height } = size;
   const lumaBytes = width * height;
+  const rowBytes = width * RGBX_BYTES;
   const resampler = createRowResampler(displayFrame, size, gain, [
-    width * RGBX_BYTES,
-    width * RGBX_BYTES,
-    lumaBytes,
-    lumaBytes / 4,
-    lumaBytes / 4,
+    rowBytes,
+    rowBytes,
+    lumaBytes * 1.5,
   ]);
-  const [upperRow, lowerRow, luma, blueChroma, redChroma] = resampler.outputs;
+  const [upperRow, lowerRow, planes] = resampler.outputs;
   for (let y = 0; y < height; y += 2) {
     resampler.writeRow(y, upperRow.byteOffset, RGBX_BYTES);
     resampler.writeRow(y + 1, lowerRow.byteOffset, RGBX_BYTES);
+    const blueChromaOffset = planes.byteOffset + lumaBytes + (y * width) / 4;
     kernel.convertRowPairToYuv(
       upperRow.byteOffset,
       lowerRow.byteOffset,
       width,
-      luma.byteOffset + y * width,
-      blueChroma.byteOffset + (y * width) / 4,
-      redChroma.byteOffset + (y * width) / 4,
+      planes.byteOffset + y * width,
+      blueChromaOffset,
+      blueChromaOffset + lumaBytes / 4,
     );
   }
-  return Buffer.concat([luma, blueChroma, redChroma]);
+  return planes;
 }

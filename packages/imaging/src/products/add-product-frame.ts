@@ -49,8 +49,12 @@ export async function addProductFrame(
     skyLevel,
     neighbors.slice(0, DEFLICKER_NEIGHBOR_COUNT).map((neighbor) => neighbor.skyLevel),
   );
+  const index = appendKeogramColumn(workDirectory, extractKeogramColumn(displayFrame));
   const videoSize = getVideoSize(displayFrame);
   const yuv = convertToYuv420(displayFrame, videoSize, videoGain);
+  const starCount = countPointSources(yuv, videoSize);
+  timelapse.spoolFrame({ index }, videoSize, yuv);
+
   const isTwilight = site !== null && isTwilightAt(site, takenAtMs);
   // Stacking cannot be undone, so a possible flash waits until the following frames are known.
   const mayBeFlash = isBrighterThanNeighbors(tileLevels, neighbors.slice(0, FLASH_NEIGHBOR_COUNT));
@@ -59,16 +63,15 @@ export async function addProductFrame(
     id,
     takenAtMs,
     ...format,
-    index: appendKeogramColumn(workDirectory, extractKeogramColumn(displayFrame)),
+    index,
     tileLevels,
     skyLevel,
     videoGain,
-    starCount: countPointSources(yuv, videoSize),
+    starCount,
     isTwilight,
     isStacked: !isTwilight && !mayBeFlash,
   };
   if (record.isStacked) addToTrailLayer(workDirectory, record, displayFrame);
-  timelapse.spoolFrame(record, videoSize, yuv);
   appendFrameRecord(workDirectory, record);
 
   if (!timelapse.isSpoolFull()) return;

@@ -1,7 +1,6 @@
 import { mean } from 'd3-array';
 import type { Frame } from '../frames/frame.ts';
 import type { FrameSize } from '../frames/scale-frame.ts';
-import { reserveScratch } from '../kernels/kernel-runtime.ts';
 import { productKernel } from './product-kernel.ts';
 
 const TILES_PER_SIDE = 6;
@@ -63,10 +62,9 @@ function measureNoise(luma: Uint8Array): number {
   return differences.sort()[NOISE_SAMPLE_COUNT * 0.75];
 }
 
-/** Counts point sources in the luma plane of `yuv`. It only ranks the frames of one night. */
+/** Counts point sources in a result of `convertToYuv420`. It only ranks one night's frames. */
 export function countPointSources(yuv: Uint8Array, { width, height }: FrameSize): number {
-  const [luma] = reserveScratch(width * height);
-  luma.set(yuv.subarray(0, luma.length));
+  const luma = yuv.subarray(0, width * height);
   const contrast = Math.max(MIN_STAR_CONTRAST, STAR_CONTRAST_PER_NOISE * measureNoise(luma));
   return productKernel.countPeaks(
     luma.byteOffset,

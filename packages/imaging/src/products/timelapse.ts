@@ -35,7 +35,7 @@ export class Timelapse {
     mkdirSync(this.segmentDirectory, { recursive: true });
   }
 
-  spoolFrame(record: FrameRecord, size: FrameSize, yuv: Uint8Array): void {
+  spoolFrame(record: Pick<FrameRecord, 'index'>, size: FrameSize, yuv: Uint8Array): void {
     writeFileSync(this.getSpoolPath(record, size), yuv);
   }
 
@@ -83,7 +83,10 @@ export class Timelapse {
     await joinVideos(job, fileNames, getSlowdown(records.length));
   }
 
-  private getSpoolPath({ index }: FrameRecord, { width, height }: FrameSize): string {
+  private getSpoolPath(
+    { index }: Pick<FrameRecord, 'index'>,
+    { width, height }: FrameSize,
+  ): string {
     return path.join(this.spoolDirectory, `${index}-${width}x${height}.yuv`);
   }
 

@@ -6,6 +6,7 @@ export const gallery = {
   emptyMessage: 'Images appear here as soon as the camera sends them.',
   noMatchTitle: 'No images here',
   noMatchMessage: 'Choose another night or time of day.',
+  images: 'Images',
   image: 'Image of {{time}}',
   exposure: 'Exposure {{exposure}}',
   viewer: {

@@ -79,7 +79,7 @@ export const nights = {
       processingFailed: 'Could not be processed',
       twilight: 'Twilight',
       noStars: 'Cloud or few stars',
-      flash: 'Flash of light',
+      flash: 'Briefly much brighter',
       brightSky: 'Sky too bright',
     },
   },

@@ -103,6 +103,8 @@ export function ImageGrid({
 
   return (
     <FlatList
+      role="group"
+      aria-label={t('gallery.images')}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.images[0].id}

@@ -13,6 +13,7 @@ import { useNowMs } from '../../hooks/useNowMs.ts';
 import type { RootScreenProps } from '../../navigation/types.ts';
 import { ShareButton } from '../gallery/ShareButton.tsx';
 import { describeMissingProducts } from './night-status.ts';
+import { NightEvents } from './NightEvents.tsx';
 import { NightPlayback } from './NightPlayback.tsx';
 import { NightProducts } from './NightProducts.tsx';
 import { NightReportCard } from './NightReportCard.tsx';
@@ -66,6 +67,7 @@ function NightContent({ night, camera, onUpdate }: NightContentProps): ReactNode
       )}
       {timeline && <NightProducts night={night} />}
       {report && <NightReportCard night={night} report={report} rules={camera} />}
+      <NightEvents nightId={night.id} camera={camera} />
     </>
   );
 }

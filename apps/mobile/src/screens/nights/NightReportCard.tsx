@@ -1,4 +1,9 @@
-import type { LocalTimeRules, NightDetail, NightReport } from '@nightdome/contracts';
+import {
+  MINUTE_MS,
+  type LocalTimeRules,
+  type NightDetail,
+  type NightReport,
+} from '@nightdome/contracts';
 import { sort, sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,7 +26,7 @@ interface ReportLine {
 }
 
 function getGapDurationMs({ startAt, endAt }: Gap): number {
-  return Date.parse(endAt) - Date.parse(startAt);
+  return Math.round((Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS) * MINUTE_MS;
 }
 
 /** The longest gaps in time order, and one line for the rest. */

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { MediaSurface } from '../../components/MediaSurface.tsx';
 import { Stack } from '../../components/Stack.tsx';
 import { Text } from '../../components/Text.tsx';
+import { useElementSize } from '../../hooks/useElementSize.ts';
 import { useIsOffline } from '../../hooks/useIsOffline.ts';
 import { resolveServerUrl } from '../../services/api-client.ts';
 import { createStyles } from '../../theme/create-styles.ts';
@@ -68,6 +69,7 @@ export function TimelapsePlayer({
   const paletteName = useTheme().name;
   const isOffline = useIsOffline();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
+  const [{ width }, handleLayout] = useElementSize();
   const videoRef = useRef<VideoRef>(null);
   const playback = useVideoPlayback(videoRef, url, onProgress);
   const { hasStarted, isPlaying, isLoaded, hasFailed, seekTo } = playback;
@@ -77,8 +79,9 @@ export function TimelapsePlayer({
   return (
     <View style={styles.player}>
       <View style={[styles.picture, { aspectRatio: aspectRatio ?? 1, maxHeight }]}>
-        <MediaSurface style={StyleSheet.absoluteFill}>
-          {source && !hasFailed ? (
+        <MediaSurface onLayout={handleLayout} style={StyleSheet.absoluteFill}>
+          {/* In a browser, React drops the events of a video that loads before it is committed. */}
+          {source && width > 0 && !hasFailed ? (
             <Video
               ref={videoRef}
               source={source}

@@ -132,7 +132,11 @@ export const buildProductsJob: JobDefinition<{ nightId: string }> = {
 
     const { products, skippedFrames } = result;
     const timelapseError = products?.timelapseError ?? null;
-    if (timelapseError) logger.error({ nightId }, `No timelapse: ${timelapseError.message}`);
+    if (timelapseError) {
+      // The signal that stops the server also reaches ffmpeg, which is no failure of the encoder.
+      context.shutdownSignal.throwIfAborted();
+      logger.error({ nightId }, `No timelapse: ${timelapseError.message}`);
+    }
     // Someone may still be playing the previous version.
     await removeOldProducts(config.dataDirectory, night, [night.productVersion, version]);
 
