@@ -6,7 +6,7 @@ export const fireballs = {
   list: {
     filter: 'Fireballs to show',
     all: 'All',
-    emptyTitle: 'No fireballs yet',
+    emptyTitle: 'No fireballs measured yet',
     emptyMessage: 'When two cameras in the network see the same meteor, its path appears here.',
   },
   row: {

@@ -9,7 +9,7 @@ import { FireballRow } from './FireballRow.tsx';
 
 export function FireballsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<'all' | 'solved'>('all');
+  const [filter, setFilter] = useState<'all' | 'solved'>('solved');
   const query = useApiPages(
     'listFireballs',
     { query: filter === 'all' ? {} : { status: filter } },
@@ -24,8 +24,8 @@ export function FireballsScreen(): ReactNode {
         <SegmentedControl
           label={t('fireballs.list.filter')}
           options={[
-            { value: 'all', label: t('fireballs.list.all') },
             { value: 'solved', label: t('fireballs.status.solved') },
+            { value: 'all', label: t('fireballs.list.all') },
           ]}
           value={filter}
           onChange={setFilter}

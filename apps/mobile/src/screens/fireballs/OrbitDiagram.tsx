@@ -81,7 +81,8 @@ export function OrbitDiagram({ orbit }: { orbit: MeteoroidOrbit }): ReactNode {
     const [x, y] = projectOntoEcliptic(orbit, anomalyDeg);
     return { cx: center.cx + x * pointsPerAu, cy: center.cy - y * pointsPerAu };
   };
-  const labelSide = middleAu[0] < 0 ? -1 : 1;
+  // Mars is labelled clear of the meteoroid's orbit, and Jupiter on the side that is in view.
+  const labelSides = middleAu[0] < 0 ? { mars: 1, jupiter: -1 } : { mars: -1, jupiter: 1 };
   // The body met the Earth at the node that lies 1 AU from the Sun.
   const encounterDeg = least(
     [-orbit.argumentOfPerihelionDeg, 180 - orbit.argumentOfPerihelionDeg],
@@ -107,9 +108,9 @@ export function OrbitDiagram({ orbit }: { orbit: MeteoroidOrbit }): ReactNode {
             />
             {name !== 'earth' && (
               <Text
-                x={center.cx + labelSide * (radiusAu * pointsPerAu + 4)}
+                x={center.cx + labelSides[name] * (radiusAu * pointsPerAu + 4)}
                 y={center.cy + 4}
-                textAnchor={labelSide > 0 ? 'start' : 'end'}
+                textAnchor={labelSides[name] > 0 ? 'start' : 'end'}
                 fontFamily={fontFamilies.regular}
                 fontSize={11}
                 fill={sky.label}
