@@ -1,3 +1,16 @@
-import { createStackAnalyzer } from './stack-analyzer.ts';
+import {
+  createStackAnalyzer,
+  type AnalyzedStack,
+  type StackAnalysisTask,
+} from './stack-analyzer.ts';
 
-export const { analyzeStack, flushDetections } = createStackAnalyzer();
+const analyzer = createStackAnalyzer();
+
+export const { flushDetections } = analyzer;
+
+export async function analyzeStack(task: StackAnalysisTask): Promise<AnalyzedStack> {
+  const result = await analyzer.analyzeStack(task);
+  // Frames live outside the JavaScript heap, so V8 would let several stacks of them accumulate.
+  setImmediate(() => globalThis.gc?.());
+  return result;
+}

@@ -1,9 +1,6 @@
 import { Piscina } from 'piscina';
 import type { StackAnalyzer } from './stack-analyzer.ts';
 
-/** A small young generation makes the collector release finished frames promptly. */
-const YOUNG_GENERATION_MB = 4;
-
 /**
  * Analyzes on a worker thread, so that the capture stream is read without interruption.
  * `workerUrl` locates the module built from worker-main.ts.
@@ -15,7 +12,6 @@ export function createWorkerStackAnalyzer(workerUrl: URL): StackAnalyzer {
     minThreads: 1,
     maxThreads: 1,
     atomics: 'disabled',
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
   return {
     analyzeStack(task) {

@@ -12,7 +12,6 @@ import {
 import type { Logger } from 'pino';
 import type { WifiManager } from '../hardware.ts';
 import { PeriodicTask } from '../periodic-task.ts';
-import { createHotspotApp } from './hotspot-app.ts';
 
 const CHECK_INTERVAL_MS = 15 * SECOND_MS;
 /** Longer than a router needs to restart. */
@@ -36,7 +35,6 @@ export interface NetworkSupervisorOptions {
 export class NetworkSupervisor {
   readonly task: PeriodicTask;
   private readonly options: NetworkSupervisorOptions;
-  private readonly hotspotApp: RequestListener;
   private readonly status: SetupStatus;
   private pendingSetup: SetupRequest | null = null;
   private isHotspotOpen = false;
@@ -55,17 +53,6 @@ export class NetworkSupervisor {
       clock,
       logger,
       operation: () => this.updateNetwork(),
-    });
-    this.hotspotApp = createHotspotApp({
-      pairingCode: label.pairingCode,
-      getStatus: () => {
-        this.lastHotspotUseMs = clock.getTimeMs();
-        return this.status;
-      },
-      onSetupRequest: (request) => {
-        this.pendingSetup = request;
-        void this.task.requestRun();
-      },
     });
   }
 
@@ -112,12 +99,32 @@ export class NetworkSupervisor {
     }
   }
 
+  private async createRequestListener(): Promise<RequestListener> {
+    const { label, clock } = this.options;
+    // Loaded on demand, so that a connected camera spends no memory on an HTTP server.
+    const { createHotspotApp } = await import('./hotspot-app.ts');
+    return createHotspotApp({
+      pairingCode: label.pairingCode,
+      getStatus: () => {
+        this.lastHotspotUseMs = clock.getTimeMs();
+        return this.status;
+      },
+      onSetupRequest: (request) => {
+        this.pendingSetup = request;
+        void this.task.requestRun();
+      },
+    });
+  }
+
   private async openHotspot(): Promise<void> {
     const { label, wifiManager, clock, logger } = this.options;
     // The radio cannot scan while it is an access point.
     this.status.visibleSsids = await wifiManager.scanSsids();
     const ssid = formatHotspotSsid(label.deviceId);
-    await wifiManager.openHotspot({ ssid, password: label.pairingCode }, this.hotspotApp);
+    await wifiManager.openHotspot(
+      { ssid, password: label.pairingCode },
+      await this.createRequestListener(),
+    );
     this.isHotspotOpen = true;
     this.isHotspotRequested = false;
     this.lastHotspotUseMs = clock.getTimeMs();

@@ -4,7 +4,7 @@ export const pairing = {
   finishPairing: 'Finish pairing',
   stepCount: 'Step {{step}} of 3',
   scan: {
-    instruction: 'Point your phone at the QR code on the label of the camera.',
+    instruction: 'Point your phone at the label of the camera.',
     typeInstead: 'Type the code instead',
     scanInstead: 'Scan the QR code',
     foreignCode: 'This is not the QR code of a Nightdome camera.',
@@ -45,7 +45,7 @@ export const pairing = {
     otherLabel: 'Use another label',
   },
   steps: {
-    register: 'Preparing your account',
+    register: 'Registering the camera',
     join: 'Connecting to the camera',
     send: 'Sending the Wi-Fi details',
     wait: 'Waiting for the camera to come online',

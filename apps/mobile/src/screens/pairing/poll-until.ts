@@ -3,7 +3,15 @@ import { hasErrorCode } from '../../services/request-error.ts';
 
 /** These occur while the phone switches between its own network and the hotspot. */
 function ignoreNetworkError(error: unknown): null {
-  if (hasErrorCode(error, 'NETWORK_UNREACHABLE', 'REQUEST_TIMEOUT', 'UNEXPECTED_RESPONSE'))
+  if (
+    hasErrorCode(
+      error,
+      'NETWORK_UNREACHABLE',
+      'REQUEST_TIMEOUT',
+      'UNEXPECTED_RESPONSE',
+      'SERVER_BUSY',
+    )
+  )
     return null;
   throw error;
 }
