@@ -44,7 +44,7 @@ export function FireballDetailScreen({
         skeleton={<Skeleton height={320} rowCount={2} />}
         notFound={
           <EmptyState
-            icon="meteor"
+            icon="fire"
             tone="neutral"
             title={t('fireballs.missing.title')}
             message={t('fireballs.missing.message')}

@@ -35,7 +35,7 @@ export function FireballDetails({ fireball }: { fireball: PublicFireball }): Rea
             </>
           ) : (
             <Notice
-              icon="meteor"
+              icon="fire"
               tone="warning"
               title={t(`fireballs.unsolved.${status}`)}
               message={t(`fireballs.unsolved.${reason ?? 'singleCamera'}`)}

@@ -37,7 +37,7 @@ export function FireballRow({ fireball }: { fireball: PublicFireball }): ReactNo
         {imageUrl ? (
           <CachedImage url={imageUrl} label={null} style={styles.thumbnail} />
         ) : (
-          <IconTile icon="meteor" tone="warning" size={THUMBNAIL_SIZE} />
+          <IconTile icon="fire" tone="warning" size={THUMBNAIL_SIZE} />
         )}
         <Stack gap="xxs" isFlexible>
           <Text variant="label">{formatFireballTime(at, UTC_RULES)}</Text>

@@ -35,7 +35,7 @@ export function FireballsScreen(): ReactNode {
       renderItem={(fireball) => <FireballRow fireball={fireball} />}
       empty={
         <EmptyState
-          icon="meteor"
+          icon="fire"
           title={t('fireballs.list.emptyTitle')}
           message={t('fireballs.list.emptyMessage')}
         />
