@@ -1,6 +1,5 @@
 import {
   createSunEphemeris,
-  filterByElementAge,
   getBrightestPossibleMagnitude,
   sampleOrbitPath,
   type Satellite,
@@ -20,10 +19,9 @@ export function listGroundTracks(
   preferredIds: number[],
   timeMs: number,
 ): GroundTrack[] {
-  const usableSatellites = filterByElementAge(satellites, timeMs);
   const candidates = new Set([
-    ...usableSatellites.filter(({ noradId }) => preferredIds.includes(noradId)),
-    ...usableSatellites.slice(0, MAX_GROUND_TRACK_COUNT),
+    ...satellites.filter(({ noradId }) => preferredIds.includes(noradId)),
+    ...satellites.slice(0, MAX_GROUND_TRACK_COUNT),
   ]);
   const sampling = {
     interval: { startMs: timeMs - TRACK_HISTORY_MS, endMs: timeMs + TRACK_FORECAST_MS },

@@ -1,6 +1,5 @@
 import {
   createSunEphemeris,
-  filterByElementAge,
   getReportedMagnitude,
   observeSatellites,
   sampleOrbitPath,
@@ -25,7 +24,7 @@ export function listOverheadSatellites(
   site: Site,
   timeMs: number,
 ): Pick<SatelliteOverview, 'aboveHorizonCount' | 'overhead'> {
-  const observations = observeSatellites(filterByElementAge(satellites, timeMs), site, timeMs);
+  const observations = observeSatellites(satellites, site, timeMs);
   const sampling = {
     interval: { startMs: timeMs - OVERFLIGHT_HISTORY_MS, endMs: timeMs + OVERFLIGHT_FORECAST_MS },
     originMs: timeMs,

@@ -1,21 +1,13 @@
 import path from 'node:path';
-import {
-  createStreakMatcher,
-  getElementsStatus,
-  type ObservedStreak,
-  type Satellite,
-  type TimeInterval,
-} from '@nightdome/astronomy';
-import type { SatelliteOverview, Site, VisiblePass } from '@nightdome/contracts';
-import { LRUCache } from 'lru-cache';
+import { createStreakMatcher, type ObservedStreak, type TimeInterval } from '@nightdome/astronomy';
+import type { SatelliteOverview, Site } from '@nightdome/contracts';
 import { getWorkerSettings } from '../../workers/worker-settings.ts';
+import { CatalogCache } from './catalog-cache.ts';
 import { ElementsDirectory, type RejectedFile } from './elements-directory.ts';
 import { listGroundTracks } from './ground-tracks.ts';
 import { listOverheadSatellites } from './overhead-satellites.ts';
-import { listVisiblePasses } from './visible-passes.ts';
 
 const BACKUP_DIRECTORY_NAME = 'orbital-elements-backup';
-const MAX_CACHED_NIGHT_COUNT = 200;
 /** The globe shows this many each of the objects overhead and of those that pass next. */
 const PREFERRED_TRACK_COUNT = 3;
 
@@ -28,29 +20,21 @@ export type OverheadResult = Pick<SatelliteOverview, 'elements' | 'aboveHorizonC
 export type OverviewResult = OverheadResult & Pick<SatelliteOverview, 'passes' | 'groundTracks'>;
 
 let elementsDirectory: ElementsDirectory | undefined;
-let satellites: Satellite[] = [];
-const passCache = new LRUCache<string, VisiblePass[]>({ max: MAX_CACHED_NIGHT_COUNT });
+let catalog = new CatalogCache([]);
 
 function reloadOrbitalElements(directory: string): RejectedFile[] {
   const backupDirectory = path.join(getWorkerSettings().dataDirectory, BACKUP_DIRECTORY_NAME);
   elementsDirectory ??= new ElementsDirectory(directory, backupDirectory);
   const rejectedFiles = elementsDirectory.reloadChangedFiles();
-  if (satellites !== elementsDirectory.satellites) passCache.clear();
-  satellites = elementsDirectory.satellites;
+  const { satellites } = elementsDirectory;
+  if (satellites !== catalog.satellites) catalog = new CatalogCache(satellites);
   return rejectedFiles;
-}
-
-function getCachedPasses(site: Site, darkness: TimeInterval): VisiblePass[] {
-  const cacheKey = JSON.stringify([site, darkness]);
-  const passes = passCache.get(cacheKey) ?? listVisiblePasses(satellites, site, darkness);
-  passCache.set(cacheKey, passes);
-  return passes;
 }
 
 function findOverheadSatellites({ site, timeMs }: Viewpoint): OverheadResult {
   return {
-    elements: getElementsStatus(satellites, timeMs),
-    ...listOverheadSatellites(satellites, site, timeMs),
+    elements: catalog.getUsableCatalog(timeMs).status,
+    ...listOverheadSatellites(catalog.getNearbySatellites(site, timeMs), site, timeMs),
   };
 }
 
@@ -59,12 +43,13 @@ function buildSatelliteOverview({
   timeMs,
   darkness,
 }: Viewpoint & { darkness: TimeInterval | null }): OverviewResult {
-  const passes = darkness ? getCachedPasses(site, darkness) : [];
+  const passes = darkness ? catalog.getVisiblePasses(site, darkness) : [];
   const overheadResult = findOverheadSatellites({ site, timeMs });
   const remainingPasses = passes.filter(({ endAt }) => Date.parse(endAt) > timeMs);
   const preferredIds = [overheadResult.overhead, remainingPasses].flatMap((items) =>
     items.slice(0, PREFERRED_TRACK_COUNT).map(({ noradId }) => noradId),
   );
+  const { satellites } = catalog.getUsableCatalog(timeMs);
   const groundTracks = listGroundTracks(satellites, preferredIds, timeMs);
   return { ...overheadResult, passes, groundTracks };
 }
@@ -74,7 +59,7 @@ function findStreakSatelliteName(input: {
   streak: ObservedStreak;
   isOtherClass: boolean;
 }): string | null {
-  const matchStreak = createStreakMatcher(satellites, input.site, input.streak);
+  const matchStreak = createStreakMatcher(catalog.satellites, input.site, input.streak);
   return matchStreak(input.streak.track, input.isOtherClass)?.name ?? null;
 }
 

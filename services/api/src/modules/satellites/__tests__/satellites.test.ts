@@ -82,6 +82,15 @@ describe('satellites route', () => {
     }
   });
 
+  it('counts a satellite as soon as it rises', async () => {
+    const counts = [];
+    for (const offsetS of [-420, -280, -120]) {
+      server.clock.timeMs = EVENING_MS + offsetS * 1000;
+      counts.push((await getOverview()).aboveHorizonCount);
+    }
+    expect(counts).toEqual([0, 1, 1]);
+  });
+
   it('has no passes in polar day', async () => {
     const polarCamera = server.createCamera(user, { lat: -78, lon: 166 });
     expect(await getOverview(polarCamera.id)).toMatchObject({
