@@ -53,6 +53,7 @@ export function identifyRecordedStreaks(
         between(events.atMs, firstMs - EVENT_SEARCH_MARGIN_MS, lastMs + EVENT_SEARCH_MARGIN_MS),
         inArray(events.type, ['meteor', 'satellite', 'aircraft']),
         isNull(events.objectName),
+        isNull(events.detectedType),
       ),
     )
     .all();

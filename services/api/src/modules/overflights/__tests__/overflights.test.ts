@@ -123,6 +123,13 @@ it('names an aircraft whose positions arrive after the detection', async () => {
   expect(listEvents()).toMatchObject([{ type: 'aircraft', objectName: 'TEST42' }]);
 });
 
+it("keeps the owner's correction when positions arrive late", async () => {
+  await recordStreak(TRACK);
+  server.context.database.update(events).set({ detectedType: 'satellite' }).run();
+  await sendReport('aircraft', POSITIONS).expect(204);
+  expect(listEvents()).toMatchObject([{ type: 'meteor', objectName: null }]);
+});
+
 it("leaves a meteor that crosses the aircraft's path", async () => {
   await sendReport('aircraft', POSITIONS);
   await recordStreak(
