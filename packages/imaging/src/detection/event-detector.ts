@@ -69,6 +69,11 @@ export class EventDetector {
     return streaks.openPasses.map(({ report }) => report);
   }
 
+  /** Whether `flush` would return anything. */
+  hasPendingDetections(): boolean {
+    return (this.state.streaks?.openPasses.length ?? 0) > 0;
+  }
+
   exportState(): EventDetectorState {
     return { ...this.state };
   }

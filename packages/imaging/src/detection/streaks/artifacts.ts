@@ -1,6 +1,4 @@
-import type { PixelPoint } from '@nightdome/contracts';
 import { mean, sum } from 'd3-array';
-import { isSkyPixel } from '../../sky-mask/sky-mask.ts';
 import { dilateSeries, erodeSeries, getMedian, getQuantile } from '../series.ts';
 import { type CrossSection, getFlankLevel, samplePlane } from './cross-section.ts';
 import {
@@ -10,19 +8,14 @@ import {
   getCurvePositionPx,
   listCurvePoints,
 } from './curve.ts';
-import { isDomeGlint, isGlareSpike } from './glare.ts';
+import { isGlareSpike } from './glare.ts';
 import type { Streak } from './measure-streak.ts';
+import { isOutsideSky } from './open-sky.ts';
 import { getRidgeSigma } from './ridge-map.ts';
 import { SATURATION_LEVEL } from './saturated-areas.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { measureCentroids } from './trace-curve.ts';
 
-/** Lower down, the rim of the lens, traffic and distant lamps form lines. */
-const MIN_ALTITUDE_DEG = 8;
-/** Lit masts, railings and reflections of the rim reach this high. */
-const MAX_FOREGROUND_ALTITUDE_DEG = 20;
-const MIN_SKY_FRACTION = 0.6;
-const SKY_SAMPLE_COUNT = 9;
 const MIN_TOTAL_SIGMA = 13;
 const MAX_WIDTH_RATIO = 1.7;
 const MAX_EDGE_RATIO = 1;
@@ -46,7 +39,7 @@ const MAX_BEND_RATIO = 0.04;
 const MAX_BEND_TEST_LENGTH_DEG = 15;
 /** Three times the error of a sagitta, at a total signal-to-noise ratio of 1. */
 const BEND_ERROR_PX = 25;
-const MIN_FIREBALL_ELONGATION = 3;
+const MIN_FIREBALL_ELONGATION = 3.5;
 const MAX_FIREBALL_WIDTH_DEG = 10;
 const MAX_FIREBALL_FLANK_LEVEL = 0.85 * SATURATION_LEVEL;
 const MAX_BRANCH_DISTANCE_PX = 12;
@@ -54,27 +47,6 @@ const MIN_BRANCH_SIGMA = 3;
 const MIN_BRANCH_STRENGTH_RATIO = 0.25;
 
 type ArtifactTest = (streak: Streak, scene: StreakScene) => boolean;
-
-export function isOpenSky(
-  { context, geometry }: StreakScene,
-  planePoint: PixelPoint,
-  minAltitudeDeg = MIN_ALTITUDE_DEG,
-): boolean {
-  const point = geometry.convertPlaneToFrame(planePoint);
-  return (
-    isSkyPixel(context.skyMask, point.x, point.y) &&
-    geometry.getAltitudeDeg(point) >= minAltitudeDeg
-  );
-}
-
-function getSkyFraction({ curve }: Streak, scene: StreakScene, minAltitudeDeg?: number): number {
-  const points = listCurvePoints(curve, SKY_SAMPLE_COUNT);
-  return points.filter((point) => isOpenSky(scene, point, minAltitudeDeg)).length / points.length;
-}
-
-function getElongation({ brightSections, widthPx }: Streak, { starWidthPx }: StreakScene): number {
-  return brightSections.length / Math.max(widthPx, starWidthPx);
-}
 
 /** Median height of the bright part above `getReferenceLevel`. */
 function getContrast(
@@ -86,18 +58,6 @@ function getContrast(
   );
 }
 
-function isInsignificant({ totalSigma }: Streak): boolean {
-  return totalSigma < MIN_TOTAL_SIGMA;
-}
-
-function isOutsideSky(streak: Streak, scene: StreakScene): boolean {
-  return getSkyFraction(streak, scene) < MIN_SKY_FRACTION;
-}
-
-function isNearHorizon(streak: Streak, scene: StreakScene): boolean {
-  return getSkyFraction(streak, scene, MAX_FOREGROUND_ALTITUDE_DEG) < MIN_SKY_FRACTION;
-}
-
 /** Cloud wisps, contrails, auroral rays and anything on the dome are wider than a point source. */
 function isDiffuse({ widthPx, saturatedWidthPx }: Streak, { starWidthPx }: StreakScene): boolean {
   return widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx);
@@ -106,8 +66,14 @@ function isDiffuse({ widthPx, saturatedWidthPx }: Streak, { starWidthPx }: Strea
 /** The light of stars in a row dips between them, and they scatter around the line. */
 function isStarChain(streak: Streak, scene: StreakScene): boolean {
   const { lightCurve, brightSections, noise, saturatedWidthPx } = streak;
-  const elongation = getElongation(streak, scene);
-  if (elongation < MIN_ELONGATION && saturatedWidthPx === 0) return true;
+  const elongation = streak.elongation;
+  // The bright part of a fireball may be one round flare, so its whole length counts.
+  const fullElongation = getCurveLengthPx(streak.curve) / streak.widthPx;
+  if (
+    elongation < MIN_ELONGATION &&
+    !(saturatedWidthPx > 0 && fullElongation >= MIN_FIREBALL_ELONGATION)
+  )
+    return true;
   const radiusPx = Math.round(1.5 * scene.starWidthPx);
   const light = lightCurve.map((value) => Math.max(0, value));
   const eroded = erodeSeries(light, radiusPx);
@@ -177,7 +143,7 @@ function isBent({ curve, lengthDeg, totalSigma }: Streak, scene: StreakScene): b
 
 /** Twilight, aurora and moonlit cloud also saturate, but fade slowly to both sides. */
 function isOverexposedSky(
-  { curve, brightSections, saturatedWidthPx }: Streak,
+  { brightSections, saturatedWidthPx }: Streak,
   { geometry }: StreakScene,
 ): boolean {
   if (saturatedWidthPx === 0) return false;
@@ -186,14 +152,13 @@ function isOverexposedSky(
   );
   return (
     flankLevel > MAX_FIREBALL_FLANK_LEVEL ||
-    saturatedWidthPx > MAX_FIREBALL_WIDTH_DEG * geometry.planePxPerDeg ||
-    getCurveLengthPx(curve) < MIN_FIREBALL_ELONGATION * saturatedWidthPx
+    saturatedWidthPx > MAX_FIREBALL_WIDTH_DEG * geometry.planePxPerDeg
   );
 }
 
 /** A straight piece of a bolt, a twig or a letter connects to a ridge that leaves its line. */
 function isBranch(streak: Streak, scene: StreakScene): boolean {
-  if (getElongation(streak, scene) > MAX_BRANCH_ELONGATION) return false;
+  if (streak.elongation > MAX_BRANCH_ELONGATION) return false;
   const { ridges } = scene;
   const { curve, brightSections, saturatedWidthPx } = streak;
   const points = brightSections.map(({ positionPx }) => getCurvePoint(curve, positionPx));
@@ -221,10 +186,8 @@ function isBranch(streak: Streak, scene: StreakScene): boolean {
 
 /** Cheapest first. */
 const ARTIFACT_TESTS: ArtifactTest[] = [
-  isInsignificant,
   isDiffuse,
   isOverexposedSky,
-  isStarChain,
   isOutsideSky,
   isEdge,
   hasUnevenSurround,
@@ -233,11 +196,13 @@ const ARTIFACT_TESTS: ArtifactTest[] = [
   isBent,
   isBranch,
 ];
-/** For what does not move, and so needs no test when there is a previous frame to compare. */
-const STATIC_ARTIFACT_TESTS: ArtifactTest[] = [isNearHorizon, isDomeGlint];
 
-/** Whether `streak` is anything other than the trail of a moving point of light in the sky. */
-export function isArtifact(streak: Streak, scene: StreakScene, hasPreviousFrame: boolean): boolean {
-  const tests = hasPreviousFrame ? ARTIFACT_TESTS : [...ARTIFACT_TESTS, ...STATIC_ARTIFACT_TESTS];
-  return tests.some((test) => test(streak, scene));
+/** Whether `streak` is a continuous line rather than noise or a row of stars. */
+export function isContinuousLine(streak: Streak, scene: StreakScene): boolean {
+  return streak.totalSigma >= MIN_TOTAL_SIGMA && !isStarChain(streak, scene);
+}
+
+/** Whether a continuous line is anything other than the trail of a point of light in the sky. */
+export function isArtifact(streak: Streak, scene: StreakScene): boolean {
+  return ARTIFACT_TESTS.some((test) => test(streak, scene));
 }

@@ -1,5 +1,6 @@
 import { clampValue } from '@nightdome/astronomy';
 import { type EventType, SECOND_MS } from '@nightdome/contracts';
+import { getMedian } from '../series.ts';
 import { measureCrossSections } from './cross-section.ts';
 import { getCurveLengthPx } from './curve.ts';
 import { getArcDeviationDeg } from './great-circle.ts';
@@ -22,6 +23,16 @@ const BEND_TOLERANCE_PX = 1;
 const MIN_FIREBALL_WIDTH_RATIO = 3;
 const MIN_TAPER_EVIDENCE = 4;
 const MIN_TAPER_FRACTION = 0.25;
+/** A satellite 1,200 km up, low in the sky. */
+const MIN_SATELLITE_SPEED_DEG_S = 0.2;
+/** In a shorter trail, a faint star or the blur can mimic a taper. */
+const MAX_SHORT_TRAIL_LENGTH_DEG = 3;
+const MIN_SHORT_TRAIL_TAPER_EVIDENCE = 20;
+/** With the Sun lower, the Earth's shadow reaches above 2,600 km and covers all low orbits. */
+const MIN_SATELLITE_SUN_ALTITUDE_DEG = -45;
+/** Noise hides the ends of a fainter streak. */
+const MAX_FAINT_PEAK_SIGMA = 6;
+const MIN_FADE_SIGMA = 3;
 /** A steady trail this short cannot be told from a row of stars. */
 const MIN_OVERFLIGHT_LENGTH_DEG = 3;
 
@@ -33,6 +44,7 @@ export interface StreakClass {
 }
 
 const CERTAIN_METEOR: StreakClass = { type: 'meteor', confidence: 0.95, isCertainMeteor: true };
+const FAINT_METEOR: StreakClass = { type: 'meteor', confidence: 0.5, isCertainMeteor: false };
 const AIRCRAFT: StreakClass = { type: 'aircraft', confidence: 0.85, isCertainMeteor: false };
 const SATELLITE: StreakClass = { type: 'satellite', confidence: 0.6, isCertainMeteor: false };
 
@@ -65,11 +77,10 @@ function isGreatCircle(
 
 /** Null when the streak's duration allows both a meteor and an overflight. */
 function classifyBySpeed(
-  { context }: StreakScene,
+  { stack }: StreakScene,
   { lengthDeg }: Streak,
   timing: SubframeTiming | null,
 ): StreakClass | null {
-  const stack = context.input.peakStack;
   if (!stack || !timing) return null;
   const startSpanMs =
     stack.subframeStartsMs[timing.lastIndex] - stack.subframeStartsMs[timing.firstIndex];
@@ -88,11 +99,40 @@ export function isTapered({ evidence, startRampFraction, endRampFraction }: Tape
   );
 }
 
+/** Whether a short exposure explains the length, and the taper is too weak to overrule that. */
+function isShortSatelliteTrail({ context }: StreakScene, { lengthDeg, taper }: Streak): boolean {
+  const { exposureMs } = context.input;
+  return (
+    exposureMs !== null &&
+    lengthDeg >= (MIN_SATELLITE_SPEED_DEG_S * exposureMs) / SECOND_MS &&
+    lengthDeg < MAX_SHORT_TRAIL_LENGTH_DEG &&
+    taper.evidence < MIN_SHORT_TRAIL_TAPER_EVIDENCE
+  );
+}
+
+/** Where no satellite is sunlit, a faint streak only needs to fade from one end to the other. */
+function isFadingInShadow(
+  { context: { sun } }: StreakScene,
+  { curve, sections, lightCurve, peak, noise }: Streak,
+): boolean {
+  if (sun === null || sun.altitudeDeg > MIN_SATELLITE_SUN_ALTITUDE_DEG) return false;
+  const values = lightCurve.filter((_value, index) => {
+    const { positionPx } = sections[index];
+    return positionPx >= curve.startPx && positionPx <= curve.endPx;
+  });
+  const count = Math.ceil(values.length / 3);
+  const fade = Math.abs(getMedian(values.slice(0, count)) - getMedian(values.slice(-count)));
+  const fadeError = noise * Math.sqrt(Math.PI / count);
+  return peak <= MAX_FAINT_PEAK_SIGMA * noise && fade >= MIN_FADE_SIGMA * fadeError;
+}
+
 function classifyByShape(scene: StreakScene, streak: Streak): StreakClass {
   const { starWidthPx } = scene;
   if (streak.lengthDeg > MAX_METEOR_LENGTH_DEG) return SATELLITE;
   if (streak.saturatedWidthPx >= MIN_FIREBALL_WIDTH_RATIO * starWidthPx) return CERTAIN_METEOR;
-  if (!isGreatCircle(scene, streak) || !isTapered(streak.taper)) return SATELLITE;
+  if (!isGreatCircle(scene, streak)) return SATELLITE;
+  if (!isTapered(streak.taper) || isShortSatelliteTrail(scene, streak))
+    return isFadingInShadow(scene, streak) ? FAINT_METEOR : SATELLITE;
   const confidence = clampValue(
     1 - Math.sqrt(MIN_TAPER_EVIDENCE / streak.taper.evidence) / 2,
     0.5,

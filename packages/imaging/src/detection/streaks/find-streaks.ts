@@ -1,5 +1,6 @@
+import { getSeparationDeg } from '@nightdome/astronomy';
 import type { PixelPoint } from '@nightdome/contracts';
-import { isArtifact, isOpenSky } from './artifacts.ts';
+import { isArtifact, isContinuousLine } from './artifacts.ts';
 import {
   createSeedCurve,
   type Curve,
@@ -7,9 +8,11 @@ import {
   getCurvePoint,
   listCurvePoints,
 } from './curve.ts';
-import { joinArcs } from './great-circle.ts';
+import { getArcMiddle, joinArcs } from './great-circle.ts';
 import { measureStreak, type Streak } from './measure-streak.ts';
+import { isOpenSky } from './open-sky.ts';
 import { findRidgeSeeds, isStaticRidge, type RidgeMap, type StreakSeed } from './ridge-map.ts';
+import { isLikelyStatic } from './static-lines.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { fitCenterLine, measureCentroids, traceCurve } from './trace-curve.ts';
 
@@ -24,6 +27,10 @@ const MAX_FRAGMENT_DEVIATION_DEG = 0.25;
 const MAX_FRAGMENT_DEVIATION_RATIO = 0.015;
 /** Cloud, a branch or a blinking light interrupts a trail for at most this share of its span. */
 const MAX_FRAGMENT_GAP_RATIO = 0.45;
+
+const MAX_CROWD_ELONGATION = 15;
+const CROWD_RADIUS_DEG = 15;
+const MIN_CROWD_LINE_COUNT = 3;
 
 /** The cells of a coarse grid that traced curves cover, so that no ridge is traced twice. */
 class CoverageGrid {
@@ -97,6 +104,20 @@ function insertStreak(scene: StreakScene, streaks: readonly Streak[], streak: St
   return [...streaks, streak];
 }
 
+/** Dew, scratches, rippled cloud and auroral rays form many short lines close together. */
+function isInCrowd(streak: Streak, lines: readonly Streak[]): boolean {
+  if (streak.elongation > MAX_CROWD_ELONGATION) return false;
+  const middle = getArcMiddle(streak.directions);
+  const similarLines = lines.filter(
+    (line) =>
+      line !== streak &&
+      line.elongation <= MAX_CROWD_ELONGATION &&
+      line.totalSigma >= streak.totalSigma / 3 &&
+      getSeparationDeg(middle, getArcMiddle(line.directions)) <= CROWD_RADIUS_DEG,
+  );
+  return similarLines.length >= MIN_CROWD_LINE_COUNT;
+}
+
 /** The trails in `scene` that are not also in the frame of `previousRidges`. */
 export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null): Streak[] {
   const minLengthPx = Math.max(MIN_LENGTH_PX, MIN_LENGTH_DEG * scene.geometry.planePxPerDeg);
@@ -104,6 +125,7 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     previousRidges !== null && isStaticRidge(listCurvePoints(curve), scene.ridges, previousRidges);
   const traced = new CoverageGrid(scene.ridges);
   const accepted = new CoverageGrid(scene.ridges);
+  const lines: Streak[] = [];
   let streaks: Streak[] = [];
   let traceCount = 0;
   for (const seed of listSeeds(scene)) {
@@ -117,9 +139,14 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     const points = listCurvePoints(curve);
     if (points.filter((point) => accepted.hasPoint(point)).length > points.length / 2) continue;
     const streak = measureStreak(scene, curve);
-    if (isArtifact(streak, scene, previousRidges !== null)) continue;
+    if (!isContinuousLine(streak, scene)) continue;
+    lines.push(streak);
+    if (isArtifact(streak, scene)) continue;
     accepted.addStreak(streak);
     streaks = insertStreak(scene, streaks, streak);
   }
-  return streaks;
+  const isMotionKnown = previousRidges !== null || scene.stack !== null;
+  return streaks.filter(
+    (streak) => !isInCrowd(streak, lines) && (isMotionKnown || !isLikelyStatic(streak, scene)),
+  );
 }

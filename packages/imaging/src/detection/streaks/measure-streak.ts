@@ -16,7 +16,10 @@ const NOISE_PER_FLANK_DIFFERENCE = 0.9;
 const NOISE_LAG_PX = 3;
 const MIN_END_SIGMA = 1.5;
 /** Blur spreads a streak's end outwards; there the light is below this fraction of that inside. */
-const END_BLUR_FRACTION = 0.3;
+const END_BLUR_FRACTION = 0.35;
+/** Light this much fainter than the streak close by is a star just beyond its end. */
+const END_STAR_FRACTION = 0.07;
+const END_STAR_DISTANCE_PX = 12;
 
 export interface Streak {
   /** Centre line, from end to end. */
@@ -40,6 +43,8 @@ export interface Streak {
   brightSections: CrossSection[];
   /** Flux divided by central brightness, about the FWHM. */
   widthPx: number;
+  /** Length of the bright part in units of the width. */
+  elongation: number;
   /** Width of the saturated core where it is widest, apart from short flares. */
   saturatedWidthPx: number;
   /** Fitted on first use, since most candidates fail a cheaper test. */
@@ -78,7 +83,9 @@ function countValuesBeforeStart(
   const index = envelope.findIndex(
     (value, position) =>
       value >= MIN_END_SIGMA * noise &&
-      value >= END_BLUR_FRACTION * (envelope[position + blurPx] ?? 0),
+      value >= END_BLUR_FRACTION * (envelope[position + blurPx] ?? 0) &&
+      value >=
+        END_STAR_FRACTION * Math.max(...envelope.slice(position, position + END_STAR_DISTANCE_PX)),
   );
   return Math.max(0, index);
 }
@@ -122,6 +129,11 @@ export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
   const directions = listCurvePoints(curve, DIRECTION_COUNT).map((point) =>
     geometry.getDirection(geometry.convertPlaneToFrame(point)),
   );
+  const widthPx = getMedian(
+    brightSections.map(
+      (section) => section.flux / Math.max(1, section.centerLevel - getFlankLevel(section)),
+    ),
+  );
   let taper: TaperFit | undefined;
   return {
     get taper() {
@@ -137,11 +149,8 @@ export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
     noise,
     totalSigma: Math.hypot(...tracedEnvelope.filter((value) => value > 0)) / noise,
     brightSections,
-    widthPx: getMedian(
-      brightSections.map(
-        (section) => section.flux / Math.max(1, section.centerLevel - getFlankLevel(section)),
-      ),
-    ),
+    widthPx,
+    elongation: brightSections.length / Math.max(widthPx, starWidthPx),
     saturatedWidthPx: getQuantile(
       brightSections.map((section) => section.saturatedWidthPx),
       0.75,

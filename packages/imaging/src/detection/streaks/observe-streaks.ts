@@ -76,7 +76,7 @@ function createObservation(
   timing: SubframeTiming | null,
 ): StreakObservation {
   const { input } = scene.context;
-  const stack = input.peakStack;
+  const { stack } = scene;
   const subframeInterval =
     stack && timing && getSubframeInterval(stack, timing.firstIndex, timing.lastIndex);
   const interval = subframeInterval ?? getFrameInterval(input);
@@ -112,7 +112,7 @@ export function observeStreaks(
   scene: StreakScene,
   previousRidges: RidgeMap | null,
 ): StreakObservation[] {
-  const stack = scene.context.input.peakStack;
+  const { stack } = scene;
   return findStreaks(scene, previousRidges).flatMap((streak) => {
     const timing = stack ? measureSubframeTiming(scene, streak, stack) : null;
     if (stack && !timing) return [];

@@ -1,5 +1,6 @@
 import { clampValue } from '@nightdome/astronomy';
 import type { FrameContext } from '../../analysis/frame-context.ts';
+import type { PeakStack } from '../../frames/frame.ts';
 import {
   createLuminancePlane,
   type LuminancePlane,
@@ -24,6 +25,8 @@ export interface StreakScene {
   geometry: SkyGeometry;
   /** Of the per-pixel maximum for a stack, else of the frame. */
   plane: LuminancePlane;
+  /** Null unless the frame has several subframes. */
+  stack: PeakStack | null;
   ridges: RidgeMap;
   saturatedAreas: SaturatedArea[];
   minNoise: number;
@@ -42,6 +45,7 @@ export function createStreakScene(context: FrameContext, geometry: SkyGeometry):
     context,
     geometry,
     plane,
+    stack: input.peakStack && input.peakStack.subframeStartsMs.length > 1 ? input.peakStack : null,
     ridges: createRidgeMap(plane, skyMask, minNoise),
     saturatedAreas: findSaturatedAreas(plane),
     minNoise,

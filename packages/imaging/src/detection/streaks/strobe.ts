@@ -1,6 +1,9 @@
-import { mean } from 'd3-array';
+import { mean, range } from 'd3-array';
 
 const MIN_LENGTH_PX = 24;
+/** Perspective changes the spacing along a trail, so a long one is also examined in parts. */
+const WINDOW_LENGTH_PX = 48;
+const MIN_PERIODIC_WINDOW_FRACTION = 0.25;
 const MIN_CYCLE_COUNT = 3;
 const MAX_PERIOD_PX = 80;
 /** Shifted by one period, a light curve differs from itself by at most this share of the worst. */
@@ -16,8 +19,7 @@ function getMeanDifference(values: readonly number[], lag: number): number {
   return sum / (values.length - lag);
 }
 
-/** The spacing of the beads or dashes in `lightCurve`, or null when it has no regular pattern. */
-export function findStrobePeriodPx(lightCurve: readonly number[], noise: number): number | null {
+function findPeriodPx(lightCurve: readonly number[], noise: number): number | null {
   if (lightCurve.length < MIN_LENGTH_PX) return null;
   const minModulation = Math.max(
     MIN_MODULATION * (mean(lightCurve) ?? 0),
@@ -33,4 +35,15 @@ export function findStrobePeriodPx(lightCurve: readonly number[], noise: number)
     if (isRepeating && difference <= getMeanDifference(lightCurve, lag + 1)) return lag;
   }
   return null;
+}
+
+/** The spacing of the beads or dashes in `lightCurve`, or null when it has no regular pattern. */
+export function findStrobePeriodPx(lightCurve: readonly number[], noise: number): number | null {
+  const windowStarts = range(0, lightCurve.length - WINDOW_LENGTH_PX, WINDOW_LENGTH_PX / 2);
+  const periodsPx = windowStarts.flatMap(
+    (start) => findPeriodPx(lightCurve.slice(start, start + WINDOW_LENGTH_PX), noise) ?? [],
+  );
+  const isPeriodicInParts =
+    periodsPx.length >= Math.max(2, MIN_PERIODIC_WINDOW_FRACTION * windowStarts.length);
+  return findPeriodPx(lightCurve, noise) ?? (isPeriodicInParts ? periodsPx[0] : null);
 }
