@@ -35,7 +35,6 @@ function NoImageState({ camera }: { camera: Camera }): ReactNode {
 }
 
 export function LiveView({ camera }: { camera: Camera }): ReactNode {
-  const { t } = useTranslation();
   const { data: image, error, refetch } = useLatestImage(camera.id);
   // Keeps `camera.status` current.
   useCameras({ pollIntervalMs: CAMERA_POLL_INTERVAL_MS });
