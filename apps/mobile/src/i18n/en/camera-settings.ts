@@ -39,8 +39,6 @@ export const cameraSettings = {
     baseUrl: 'Camera address',
     address: 'Address',
     addressHint: 'Checked by fetching one image. The camera keeps its history.',
-    certificate: 'Continue only if this fingerprint is that of your camera:',
-    trust: 'Trust and save',
   },
   sharing: {
     title: 'Sharing',

@@ -10,7 +10,7 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createDecimalFieldSchema } from '../../forms/field-schemas.ts';
 import { useApiMutation } from '../../hooks/useApiMutation.ts';
 import { usePreference } from '../../hooks/usePreference.ts';
