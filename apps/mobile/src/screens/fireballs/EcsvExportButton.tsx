@@ -5,7 +5,7 @@ import { Stack } from '../../components/Stack.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useIsOffline } from '../../hooks/useIsOffline.ts';
 import { callApi } from '../../services/api-client.ts';
-import { type ExportedFile, FileExportButton } from './FileExportButton.tsx';
+import { type ExportedFile, FileExportButton } from '../../components/FileExportButton.tsx';
 
 async function fetchEcsvFile(eventId: string): Promise<ExportedFile> {
   const text = await callApi('exportEventEcsv', { params: { id: eventId } });

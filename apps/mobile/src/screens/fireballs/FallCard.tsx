@@ -7,7 +7,7 @@ import { Stack } from '../../components/Stack.tsx';
 import { Text } from '../../components/Text.tsx';
 import { formatCoordinates, formatDistance } from '../../format/quantities.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
-import { type ExportedFile, FileExportButton } from './FileExportButton.tsx';
+import { type ExportedFile, FileExportButton } from '../../components/FileExportButton.tsx';
 import { formatMass } from './format-fireball.ts';
 
 function createGeoJsonFile({ at, fallArea, fallLine }: PublicFireball): ExportedFile {

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button.tsx';
-import { ErrorNotice } from '../../components/ErrorNotice.tsx';
-import type { SharedFile } from '../../platform/share-sheet.ts';
-import { usePlatform } from '../../platform/usePlatform.ts';
+import { Button } from './Button.tsx';
+import { ErrorNotice } from './ErrorNotice.tsx';
+import type { SharedFile } from '../platform/share-sheet.ts';
+import { usePlatform } from '../platform/usePlatform.ts';
 
 export type ExportedFile = SharedFile & { text: string };
 
