@@ -47,15 +47,11 @@ function measureRoughness(
   return <f32>sum / <f32>count;
 }
 
-// @ts-expect-error AssemblyScript allows decorators on functions.
-@inline
 function getPairMaximum(pointer: usize, offset: usize): v128 {
   return i16x8.max_u(v128.load(pointer - offset), v128.load(pointer + offset));
 }
 
 /** Maximum of the four values `axial` px away and the four at (±`diagonal`, ±`diagonal`). */
-// @ts-expect-error AssemblyScript allows decorators on functions.
-@inline
 function getRingMaximum(pointer: usize, stride: usize, axial: usize, diagonal: usize): v128 {
   return i16x8.max_u(
     i16x8.max_u(getPairMaximum(pointer, 2 * axial), getPairMaximum(pointer, stride * axial)),
@@ -118,7 +114,11 @@ export function findPeaks(
       const pointer = smoothed + y * stride + 2 * left;
       const value = v128.load(pointer);
       const threshold = v128.load16_splat(rowThresholds + 2 * (left >> tileShift));
-      const sides = i16x8.min_u(getPairMaximum(pointer, 6), getPairMaximum(pointer, 2 * MARGIN));
+      // Nearly all pixels fail against the rings' points in their own row, tested without a call.
+      const sides = i16x8.min_u(
+        i16x8.max_u(v128.load(pointer - 6), v128.load(pointer + 6)),
+        i16x8.max_u(v128.load(pointer - 2 * MARGIN), v128.load(pointer + 2 * MARGIN)),
+      );
       if (!v128.any_true(i16x8.sub_sat_u(i16x8.sub_sat_u(value, sides), threshold))) continue;
 
       const ring = i16x8.min_u(

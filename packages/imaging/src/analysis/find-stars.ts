@@ -4,7 +4,7 @@ import {
   RADIANS_PER_DEGREE,
 } from '@nightdome/astronomy';
 import { convertFrameToPlanePx } from '../luminance/luminance-plane.ts';
-import { createSourceField, MIN_SOURCE_COUNT } from '../plate-solving/solve-blind.ts';
+import { createSourceField } from '../plate-solving/solve-blind.ts';
 import { getSquaredDistance } from '../plate-solving/source-field.ts';
 import { type CalibratedSky, trackCalibration } from '../plate-solving/track-calibration.ts';
 import { isSkyPixel, type SkyMask } from '../sky-mask/sky-mask.ts';
@@ -18,6 +18,9 @@ import type { FrameScene } from './frame-scene.ts';
 const POLE_RADIUS_RAD = 6 * RADIANS_PER_DEGREE;
 /** A wider fixed source is a lamp or a full stop, which belongs in the picture. */
 const MAX_HOT_PIXEL_FWHM_PX = 2.2;
+
+/** Fewer sources that match no sky are raindrops or noise; more suggest an unsupported lens. */
+const MIN_UNRECOGNIZED_STAR_COUNT = 200;
 
 export interface StarField {
   /** Brightest first. */
@@ -62,19 +65,12 @@ function repairHotPixels({ input, plane }: FrameScene, fixedSources: Set<Source>
   );
 }
 
-function selectStars(
-  { observation }: FrameScene,
-  sources: Source[],
-  sky: CalibratedSky | null,
-  mask: SkyMask,
-): Source[] {
+function selectStars(sources: Source[], sky: CalibratedSky | null, mask: SkyMask): Source[] {
   if (sky?.matches.length === 0) return [];
   const matched = new Set(sky?.matches.map(({ source }) => source));
-  const stars = sources.filter(
+  return sources.filter(
     (source) => (source.isStarLike && isSkyPixel(mask, source.x, source.y)) || matched.has(source),
   );
-  // Noise and cloud texture leave a few sources in any frame.
-  return observation && !sky && stars.length < MIN_SOURCE_COUNT ? [] : stars;
 }
 
 /** Detects and identifies the stars, updates the calibration, and repairs hot pixels in place. */
@@ -101,5 +97,8 @@ export function findStars(profile: CameraProfile, scene: FrameScene): StarField 
     profile.fixedSources = addSourceSample(profile.fixedSources, unidentified, timeMs);
   }
   repairHotPixels(scene, fixedSources);
-  return { stars: selectStars(scene, movingSources, sky, view.mask), sky, view, thresholds };
+  const stars = selectStars(movingSources, sky, view.mask);
+  const isUnrecognized = observation !== null && sky === null && !tracker.hasUnusableStars;
+  const isClutter = isUnrecognized && stars.length < MIN_UNRECOGNIZED_STAR_COUNT;
+  return { stars: isClutter ? [] : stars, sky, view, thresholds };
 }

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@nightdome/contracts';
-import { median } from 'd3-array';
 import type { CloudCover } from '../cloud/cloud-grid.ts';
 import { measureCloudFromGaps, measureCloudFromProbes } from '../cloud/night-cloud.ts';
 import { listStarProbes } from '../cloud/star-probes.ts';
@@ -10,9 +9,11 @@ import { measureSkyBrightness } from '../photometry/sky-brightness.ts';
 import {
   createDimmingModel,
   getLinearAdvantageMag,
+  getMedianFwhmPx,
   getZeroPointMag,
   measureLinearProfiles,
   measureStars,
+  ROUTINE_STAR_COUNT,
 } from '../photometry/star-photometry.ts';
 import { addZeroPoint, predictZeroPointMag } from '../photometry/zero-point-history.ts';
 import type { CalibratedSky } from '../plate-solving/track-calibration.ts';
@@ -25,12 +26,10 @@ import type { FrameInput } from './types.ts';
 const MAX_CLEAR_CLOUD_PCT = 25;
 const CLEAR_SAMPLE_INTERVAL_MS = 5 * MINUTE_MS;
 /** sRGB is the standard, so the stars must favour linear samples by more than their scatter. */
-const MIN_LINEAR_ADVANTAGE_MAG = 0.15;
+const MIN_LINEAR_ADVANTAGE_MAG = 0.3;
 const TONE_CURVE_LEARNING_RATE = 0.1;
 /** In brighter twilight, a frame without stars may well be clear. */
 const MAX_STARRY_SUN_ALTITUDE_DEG = -11;
-/** Fewer sources that match no sky are raindrops or noise; more come from a lens we cannot solve. */
-const MIN_UNRECOGNIZED_STAR_COUNT = 200;
 
 export interface SkyMeasurement {
   cloud: CloudCover | null;
@@ -85,16 +84,18 @@ function measurePhotometry(
   sky: CalibratedSky,
 ): FramePhotometry {
   const toneCurve = getToneCurve(profile, input.frame);
-  const stars = measureStars(input.frame, sky, toneCurve);
+  const stars = measureStars(input.frame, sky, toneCurve, ROUTINE_STAR_COUNT);
   const frameMag = getZeroPointMag(stars, profile.flatField);
   const clearMag = predictZeroPointMag(profile.zeroPoints, input);
   return {
     toneCurve,
-    starFwhmPx: median(stars, ({ fwhmPx }) => fwhmPx) ?? null,
+    starFwhmPx: getMedianFwhmPx(stars),
     zeroPointMag: clearMag ?? frameMag,
     // With an unknown gain, dimmer stars may only mean that the camera lowered it.
     veilMag:
-      input.gain !== null && clearMag !== null && frameMag !== null ? clearMag - frameMag : 0,
+      input.gain !== null && clearMag !== null && frameMag !== null
+        ? Math.max(0, clearMag - frameMag)
+        : 0,
   };
 }
 
@@ -128,15 +129,14 @@ function measureCalibratedSky(
 
 function measureUncalibratedSky(
   profile: CameraProfile,
-  { input: { frame }, observation }: FrameScene,
+  { input: { frame } }: FrameScene,
   { stars, view }: StarField,
 ): SkyMeasurement {
-  const areStarsReal =
-    !observation || profile.tracker.hasUnusableStars || stars.length >= MIN_UNRECOGNIZED_STAR_COUNT;
-  const profiles = measureLinearProfiles(frame, stars, getToneCurve(profile, frame));
+  const unsaturated = stars.filter(({ isSaturated }) => !isSaturated).slice(0, ROUTINE_STAR_COUNT);
+  const profiles = measureLinearProfiles(frame, unsaturated, getToneCurve(profile, frame));
   return {
-    cloud: measureCloudFromGaps(view.approximateLens, view.mask, areStarsReal ? stars : []),
-    starFwhmPx: median(profiles, (starProfile) => starProfile?.fwhmPx) ?? null,
+    cloud: measureCloudFromGaps(view.approximateLens, view.mask, stars),
+    starFwhmPx: getMedianFwhmPx(profiles.filter((starProfile) => starProfile !== null)),
     skyBrightness: null,
   };
 }
@@ -151,5 +151,5 @@ export function measureNight(
     ? measureCalibratedSky(profile, scene, starField, sky)
     : measureUncalibratedSky(profile, scene, starField);
   const isTwilight = scene.sun !== null && scene.sun.altitudeDeg > MAX_STARRY_SUN_ALTITUDE_DEG;
-  return isTwilight && !sky?.matches.length ? { ...measurement, cloud: null } : measurement;
+  return isTwilight && starField.stars.length === 0 ? { ...measurement, cloud: null } : measurement;
 }

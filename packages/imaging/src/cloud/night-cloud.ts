@@ -12,7 +12,7 @@ import type { StarProbe } from './star-probes.ts';
 /** Lower down, ordinary haze hides too many stars. */
 const MIN_ALTITUDE_DEG = 15;
 const MIN_ALTITUDE_SINE = Math.sin(MIN_ALTITUDE_DEG * RADIANS_PER_DEGREE);
-const MAX_PROBE_COUNT = 400;
+const MAX_PROBE_COUNT = 256;
 /** Squared width of the smoothing kernel times the number of probes: about five probes count. */
 const KERNEL_AREA_SR = 4;
 /** Branches and close pairs hide a few stars of a clear sky, and a few shine through overcast. */

@@ -21,7 +21,7 @@ const UNSATURATED_QUANTILE = 0.85;
 const DETECTION_MARGIN_MAG = 0.6;
 /** Both limits widen by this multiple of the scatter between neighbouring stars. */
 const SCATTER_ALLOWANCE = 2.5;
-const SCATTER_STAR_COUNT = 100;
+const SCATTER_STAR_COUNT = 60;
 const MAX_SCATTER_MAG = 0.5;
 /** Cloud that dims a star by less counts as haze. */
 const MAX_CLEAR_DIMMING_MAG = 1;
@@ -120,7 +120,10 @@ export function listStarProbes(
         clearZeroPoint - magnitude >= threshold + DETECTION_MARGIN_MAG + allowanceMag,
     )
     .map(({ x, y, direction, magnitude, contrast }) => {
-      const expectedContrast = Math.min(clearZeroPoint - magnitude, maxContrast);
+      const expectedContrast = Math.min(
+        clearZeroPoint - magnitude,
+        maxContrast + sensitivity.veilMag,
+      );
       const isSeen =
         contrast !== null &&
         contrast >= expectedContrast - Math.hypot(MAX_CLEAR_DIMMING_MAG, allowanceMag);

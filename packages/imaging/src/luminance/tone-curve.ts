@@ -23,6 +23,11 @@ function createLookupTable(toneCurve: ToneCurve): Float32Array {
 
 const LOOKUP_TABLES = { linear: createLookupTable('linear'), srgb: createLookupTable('srgb') };
 
+/** Rec. 709 weights, which are close to the V band of the catalog's magnitudes. */
+function getLuminance(red: number, green: number, blue: number): number {
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
 /** Writes the linear luminance of a square of `sizePx`, which must lie in `frame`, to `target`. */
 export function readLuminanceWindow(
   { width, channelCount, pixels }: Frame,
@@ -40,12 +45,15 @@ export function readLuminanceWindow(
     const end = (row + 1) * sizePx;
     if (pixels instanceof Uint16Array) {
       for (let index = row * sizePx; index < end; index++, offset += channelCount) {
-        target[index] = (pixels[offset] + 2 * pixels[offset + green] + pixels[offset + blue]) / 4;
+        target[index] = getLuminance(pixels[offset], pixels[offset + green], pixels[offset + blue]);
       }
     } else {
       for (let index = row * sizePx; index < end; index++, offset += channelCount) {
-        const redAndBlue = table[pixels[offset]] + table[pixels[offset + blue]];
-        target[index] = (redAndBlue + 2 * table[pixels[offset + green]]) / 4;
+        target[index] = getLuminance(
+          table[pixels[offset]],
+          table[pixels[offset + green]],
+          table[pixels[offset + blue]],
+        );
       }
     }
   }

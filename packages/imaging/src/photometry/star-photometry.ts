@@ -2,7 +2,7 @@ import { getCameraAxes, getSeparationDeg, RADIANS_PER_DEGREE } from '@nightdome/
 import type { LensModel } from '@nightdome/contracts';
 import { median } from 'd3-array';
 import type { Frame } from '../frames/frame.ts';
-import { SATURATION_LEVEL, type ToneCurve } from '../luminance/tone-curve.ts';
+import type { ToneCurve } from '../luminance/tone-curve.ts';
 import type { SkyStar } from '../plate-solving/sky-stars.ts';
 import type { CalibratedSky } from '../plate-solving/track-calibration.ts';
 import type { Source } from '../stars/detect-sources.ts';
@@ -15,7 +15,10 @@ import { type FlatField, type FlatSample, getFlatLossMag } from './flat-field.ts
 
 /** Typical of a clear lowland night in green light. The flat field absorbs a site's difference. */
 const EXTINCTION_MAG_PER_AIRMASS = 0.22;
-const MAX_MEASURED_STAR_COUNT = 150;
+/** Enough for one frame's zero point and FWHM. Learning measures all matched stars. */
+export const ROUTINE_STAR_COUNT = 100;
+/** Noise and compression widen fainter stars. */
+const FWHM_STAR_COUNT = 15;
 const APERTURE_RADIUS_PER_FWHM = 1.7;
 /** The zero point comes from stars this high, where extinction and vignetting are small. */
 const MIN_HIGH_ALTITUDE_SINE = Math.sin(40 * RADIANS_PER_DEGREE);
@@ -27,8 +30,9 @@ export interface MeasuredStar extends FlatSample {
   fwhmPx: number;
 }
 
+/** Relative to the zenith, so that the scale does not rest on the assumed extinction. */
 function getExtinctedMagnitude({ magnitude, apparentEnu }: SkyStar): number {
-  return magnitude + EXTINCTION_MAG_PER_AIRMASS / apparentEnu[2];
+  return magnitude + EXTINCTION_MAG_PER_AIRMASS * (1 / apparentEnu[2] - 1);
 }
 
 /** Returns a function for a star's magnitude after extinction and vignetting. */
@@ -38,29 +42,27 @@ export function createDimmingModel(lens: LensModel, flat: FlatField): (star: Sky
     getExtinctedMagnitude(star) + getFlatLossMag(flat, getSeparationDeg(axis, star.apparentEnu));
 }
 
-/** Measures the brightest `sources` in linear light; null for a saturated one. */
+/** Measures `sources` in linear light, with one aperture that suits their width. */
 export function measureLinearProfiles(
   frame: Frame,
   sources: Source[],
   toneCurve: ToneCurve,
 ): (SourceProfile | null)[] {
-  const brightest = sources.slice(0, MAX_MEASURED_STAR_COUNT);
   const apertureRadiusPx =
-    APERTURE_RADIUS_PER_FWHM * (median(brightest, ({ fwhmPx }) => fwhmPx) ?? 0);
+    APERTURE_RADIUS_PER_FWHM * (median(sources, ({ fwhmPx }) => fwhmPx) ?? 0);
   const radiusPx = Math.min(Math.ceil(apertureRadiusPx) + 1, MAX_WINDOW_RADIUS_PX);
-  return brightest.map((source) => {
-    const profile = measureProfile(frame, source, radiusPx, toneCurve);
-    return profile && profile.background + profile.peak < SATURATION_LEVEL ? profile : null;
-  });
+  return sources.map((source) => measureProfile(frame, source, radiusPx, toneCurve));
 }
 
 /** Aperture photometry of the brightest unsaturated catalog stars, brightest first. */
 export function measureStars(
   frame: Frame,
-  { calibration, matches }: CalibratedSky,
+  { calibration, matches: allMatches }: CalibratedSky,
   toneCurve: ToneCurve,
+  maxCount = Infinity,
 ): MeasuredStar[] {
   const axis = getCameraAxes(calibration.lens)[2];
+  const matches = allMatches.filter(({ source }) => !source.isSaturated).slice(0, maxCount);
   const sources = matches.map(({ source }) => source);
   return measureLinearProfiles(frame, sources, toneCurve).flatMap((profile, index) => {
     if (!profile) return [];
@@ -74,11 +76,16 @@ export function measureStars(
   });
 }
 
+/** `stars` are unsaturated and brightest first. */
+export function getMedianFwhmPx(stars: { fwhmPx: number }[]): number | null {
+  return median(stars.slice(0, FWHM_STAR_COUNT), ({ fwhmPx }) => fwhmPx) ?? null;
+}
+
 function selectHighStars(stars: MeasuredStar[]): MeasuredStar[] {
   return stars.filter(({ star }) => star.apparentEnu[2] >= MIN_HIGH_ALTITUDE_SINE);
 }
 
-/** Magnitude of a source on the optical axis whose light, on arrival, gives a flux of 1. */
+/** Magnitude of a star that gives a flux of 1 at the zenith, without vignetting. */
 export function getZeroPointMag(stars: MeasuredStar[], flat: FlatField): number | null {
   const highStars = selectHighStars(stars);
   if (highStars.length < MIN_ZERO_POINT_STAR_COUNT) return null;

@@ -8,9 +8,9 @@ import type { FrameSize } from './source-field.ts';
 import { CHART_LENS, type StarPattern } from './star-patterns.ts';
 
 const PAIR_NEIGHBOR_COUNT = 4;
-/** From a horizon circle of 0.4 short sides to a field of 85° along the long side. */
+/** From a horizon circle of 0.4 short sides to a field of 65° along the long side. */
 const MIN_FOCAL_PER_SHORT_SIDE = 0.13;
-const MAX_FOCAL_PER_LONG_SIDE = 0.68;
+const MAX_FOCAL_PER_LONG_SIDE = 0.88;
 /** Largest distance of the zenith from the frame's centre, as a share of each side. */
 const MAX_ZENITH_OFFSET_SHARE = 0.36;
 const MIN_SEED_EVIDENCE = 6;
@@ -86,7 +86,7 @@ function checkPattern(
     const variance = check.variance * squaredScale;
     const distance = ((source.x - x) ** 2 + (source.y - y) ** 2) / variance;
     if (distance > 9) continue;
-    const ratio = Math.exp(-distance / 2) / (2 * Math.PI * variance * grid.field.getDensity(rank));
+    const ratio = Math.exp(-distance / 2) / (2 * Math.PI * variance * grid.field.densities[rank]);
     evidence += getStarEvidence(ratio) - MISS_EVIDENCE;
     if (ratio > 1) matches?.push({ star: check.star, source });
   }

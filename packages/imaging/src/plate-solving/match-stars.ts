@@ -75,7 +75,7 @@ function matchPredictions<Point extends PixelPoint>(
       const density =
         (1 - DISPLACED_STAR_SHARE) * getProbabilityDensity(prediction, 0, point) +
         DISPLACED_STAR_SHARE * getProbabilityDensity(prediction, displacementVariance, point);
-      const ratio = density / field.getDensity(rank);
+      const ratio = density / field.densities[rank];
       if (ratio <= bestRatio) continue;
       bestRank = rank;
       bestRatio = ratio;

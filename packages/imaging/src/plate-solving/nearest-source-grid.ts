@@ -16,7 +16,7 @@ export class NearestSourceGrid {
     this.cellsPerPx = CELLS_ON_LONG_SIDE / Math.max(field.size.width, field.size.height);
     const probabilities = new Float32Array(this.ranks.length).fill(CLAIM_PROBABILITY);
     field.points.slice(0, MAX_SOURCE_COUNT).forEach((point, rank) => {
-      const probabilityPerSquare = (Math.PI * field.getDensity(rank)) / this.cellsPerPx ** 2;
+      const probabilityPerSquare = (Math.PI * field.densities[rank]) / this.cellsPerPx ** 2;
       const radius = Math.sqrt(CLAIM_PROBABILITY / probabilityPerSquare);
       const x = point.x * this.cellsPerPx - 0.5;
       const y = point.y * this.cellsPerPx - 0.5;

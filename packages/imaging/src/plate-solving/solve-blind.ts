@@ -9,12 +9,12 @@ import { listSkyStars, type Observation, type SkyStar } from './sky-stars.ts';
 import { type FrameSize, SourceField } from './source-field.ts';
 import { listStarPatterns } from './star-patterns.ts';
 
-/** Down to about magnitude 5. */
-export const SKY_STAR_COUNT = 700;
-export const MIN_SOURCE_COUNT = 12;
-const MAX_UNCERTAINTY_DEG = 0.5;
+/** Down to about magnitude 4.7. */
+export const SKY_STAR_COUNT = 500;
+const MIN_SOURCE_COUNT = 12;
+const MAX_UNCERTAINTY_DEG = 0.4;
 /** The search tolerates this much tilt, so a closer zenith needs no search of its own. */
-const SEARCHED_ZENITH_RADIUS_DEG = 12;
+const SEARCHED_ZENITH_RADIUS_DEG = 9;
 
 interface SearchPass {
   starDepth: number;
@@ -31,7 +31,7 @@ const PASSES: SearchPass[] = [
   MEDIUM_PASS,
   { ...MEDIUM_PASS, aspectRatio: 0.91 },
   { ...MEDIUM_PASS, aspectRatio: 1.1 },
-  { starDepth: 150, sourceDepth: 150, aspectRatio: 1, seedCount: 20 },
+  { starDepth: 150, sourceDepth: 100, aspectRatio: 1, seedCount: 16 },
 ];
 
 export type SolveResult =
@@ -91,12 +91,14 @@ function* generateSearches(
   stated: Observation,
 ): Generator<[Observation, NearestSourceGrid, SearchPass[]]> {
   const grid = new NearestSourceGrid(field);
-  yield [stated, grid, PASSES];
+  const hasStars = field.points[MIN_SOURCE_COUNT - 1].isStarLike;
+  if (hasStars) yield [stated, grid, PASSES];
 
   // Shape and mask can misjudge trailed or undersampled stars, so brightness alone gets a turn.
   const byFlux = field.points.toSorted((a, b) => b.flux - a.flux);
   yield [stated, new NearestSourceGrid(new SourceField(byFlux, field.size)), [MEDIUM_PASS]];
 
+  if (!hasStars) return;
   const zeniths = [getZenithJ2000(stated)];
   for (const { observation } of listSetupMistakes(stated)) {
     const zenith = getZenithJ2000(observation);

@@ -3,8 +3,10 @@ import { deviation } from 'd3-array';
 import KDBush from 'kdbush';
 
 const AREA_SAMPLE_COUNT = 100;
-/** Local density is counted in a circle that holds this many sources on average. */
-const DENSITY_NEIGHBOR_COUNT = 3;
+const DENSITY_CELL_COUNT = 60;
+/** Brightness orders sources only roughly, so each one competes with some fainter ones too. */
+const RANK_SPREAD_FACTOR = 1.5;
+const RANK_SPREAD = 10;
 const MIN_AREA_SHARE = 0.02;
 
 export interface FrameSize {
@@ -22,48 +24,49 @@ export function isInsideFrame({ width, height }: FrameSize, { x, y }: PixelPoint
   return x >= 0 && y >= 0 && x < width && y < height;
 }
 
+function estimateDensities(
+  points: readonly PixelPoint[],
+  { width, height }: FrameSize,
+): Float64Array {
+  // A uniformly filled disc has a standard deviation of half its radius on each axis.
+  const sample = points.slice(0, AREA_SAMPLE_COUNT);
+  const spread = (deviation(sample, ({ x }) => x) ?? 0) * (deviation(sample, ({ y }) => y) ?? 0);
+  const areaPx = Math.max(4 * Math.PI * spread, MIN_AREA_SHARE * width * height);
+  const cellSizePx = Math.sqrt(areaPx / DENSITY_CELL_COUNT);
+  const columnCount = Math.ceil(width / cellSizePx);
+  const cellCounts = new Int32Array(columnCount * Math.ceil(height / cellSizePx));
+  return new Float64Array(points.length).map((_density, rank) => {
+    const { x, y } = points[rank];
+    const rankInCell = cellCounts[
+      Math.floor(y / cellSizePx) * columnCount + Math.floor(x / cellSizePx)
+    ]++;
+    const localRank = Math.max(rank, (rankInCell - 1) * DENSITY_CELL_COUNT);
+    return (RANK_SPREAD_FACTOR * localRank + RANK_SPREAD) / areaPx;
+  });
+}
+
 /** The sources of a frame with a spatial index. A source's rank is its index in `points`. */
 export class SourceField<Point extends PixelPoint = PixelPoint> {
   /** Most likely bright stars first. */
   readonly points: readonly Point[];
   readonly size: FrameSize;
+  /**
+   * For each source, the sources per px² around it that are about as bright or brighter. It is
+   * high in text and foliage, where a match therefore proves little.
+   */
+  readonly densities: Float64Array;
   private readonly index: KDBush;
-  private readonly areaPx: number;
-  private readonly densities: Float64Array;
 
   constructor(points: readonly Point[], { width, height }: FrameSize) {
     this.points = points;
     this.size = { width, height };
-    this.densities = new Float64Array(points.length);
-    this.index = new KDBush(points.length, 16);
+    this.densities = estimateDensities(points, this.size);
+    this.index = new KDBush(points.length);
     for (const { x, y } of points) this.index.add(x, y);
     this.index.finish();
-
-    // A uniformly filled disc has a standard deviation of half its radius on each axis.
-    const sample = points.slice(0, AREA_SAMPLE_COUNT);
-    const spread = (deviation(sample, ({ x }) => x) ?? 0) * (deviation(sample, ({ y }) => y) ?? 0);
-    this.areaPx = Math.max(4 * Math.PI * spread, MIN_AREA_SHARE * width * height);
   }
 
   findRanksNear({ x, y }: PixelPoint, radiusPx: number): number[] {
     return this.index.within(x, y, radiusPx);
-  }
-
-  /**
-   * Sources per px² around the source of `rank` that are about as bright or brighter. It is high
-   * in text and foliage, where a match therefore proves little.
-   */
-  getDensity(rank: number): number {
-    if (this.densities[rank] === 0) {
-      const depth = Math.floor(1.5 * rank) + 10;
-      const circleAreaPx = (DENSITY_NEIGHBOR_COUNT * this.areaPx) / depth;
-      const squaredRadius = circleAreaPx / Math.PI;
-      let count = 0;
-      for (let other = Math.min(depth, this.points.length) - 1; other >= 0; other--) {
-        if (getSquaredDistance(this.points[rank], this.points[other]) < squaredRadius) count++;
-      }
-      this.densities[rank] = Math.max(count - 1, DENSITY_NEIGHBOR_COUNT) / circleAreaPx;
-    }
-    return this.densities[rank];
   }
 }

@@ -1,3 +1,5 @@
+import { clampValue } from '@nightdome/astronomy';
+import { median } from 'd3-array';
 import type { DetectedStar } from '../analysis/types.ts';
 import type { Frame } from '../frames/frame.ts';
 import {
@@ -5,12 +7,16 @@ import {
   type LuminancePlane,
   PLANE_UNITS_PER_8_BIT_LEVEL,
 } from '../luminance/luminance-plane.ts';
+import { SATURATION_LEVEL } from '../luminance/tone-curve.ts';
 import { isSkyPixel, type SkyMask } from '../sky-mask/sky-mask.ts';
 import { findPeaks, type Peak } from './find-peaks.ts';
 import { MAX_WINDOW_RADIUS_PX, measureProfile } from './measure-profile.ts';
 
 /** Bounds the cost of a frame, and with it the star count. */
-export const MAX_SOURCE_COUNT = 2000;
+const MAX_SOURCE_COUNT = 1500;
+/** Only this many may be saturated discs. The window of the others follows the stars' width. */
+const BRIGHT_SOURCE_COUNT = 120;
+const FAINT_RADIUS_PER_FWHM = 1.3;
 /** In sample steps. Compression leaves ripples of this height in areas without noise. */
 const MIN_CONTRAST_STEPS = 1.2;
 /** A lens spreads more than this share of a star's peak to the adjacent pixels. */
@@ -26,6 +32,7 @@ export interface Source extends DetectedStar {
   contrast: number;
   /** Usually a hot pixel, but stars look the same in a strongly reduced image. */
   isSinglePixel: boolean;
+  isSaturated: boolean;
   /** Round, wider than a pixel and inside the sky mask. */
   isStarLike: boolean;
 }
@@ -56,7 +63,7 @@ function removeSecondaryPeaks(peaks: Peak[], { width, height }: LuminancePlane):
 export function detectSources(frame: Frame, plane: LuminancePlane, mask: SkyMask): SourceDetection {
   const sampleStep = frame.pixels instanceof Uint16Array ? 1 : PLANE_UNITS_PER_8_BIT_LEVEL;
   const { peaks, thresholds } = findPeaks(plane, MIN_CONTRAST_STEPS * sampleStep, MAX_SOURCE_COUNT);
-  const radiusPx = Math.min(2 * plane.binFactor + 2, MAX_WINDOW_RADIUS_PX);
+  let radiusPx = Math.min(2 * plane.binFactor + 2, MAX_WINDOW_RADIUS_PX);
   const sources: Source[] = [];
   for (const peak of removeSecondaryPeaks(peaks, plane)) {
     const center = {
@@ -68,7 +75,26 @@ export function detectSources(frame: Frame, plane: LuminancePlane, mask: SkyMask
     const { x, y, flux, fwhmPx, neighborShare, elongation } = profile;
     const isSinglePixel = neighborShare < MIN_NEIGHBOR_SHARE;
     const isStarLike = !isSinglePixel && elongation <= MAX_ELONGATION && isSkyPixel(mask, x, y);
-    sources.push({ x, y, flux, fwhmPx, contrast: peak.contrast, isSinglePixel, isStarLike });
+    const isSaturated = profile.background + profile.peak > SATURATION_LEVEL;
+    sources.push({
+      x,
+      y,
+      flux,
+      fwhmPx,
+      contrast: peak.contrast,
+      isSinglePixel,
+      isSaturated,
+      isStarLike,
+    });
+    if (sources.length === BRIGHT_SOURCE_COUNT) {
+      const typicalFwhmPx =
+        median(sources.slice(BRIGHT_SOURCE_COUNT / 2), (source) => source.fwhmPx) ?? 0;
+      radiusPx = clampValue(
+        Math.round(FAINT_RADIUS_PER_FWHM * typicalFwhmPx),
+        plane.binFactor + 2,
+        radiusPx,
+      );
+    }
   }
   return { sources: sources.sort((a, b) => b.flux - a.flux), thresholds };
 }

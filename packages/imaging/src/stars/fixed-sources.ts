@@ -2,7 +2,7 @@ import { MINUTE_MS, type PixelPoint } from '@nightdome/contracts';
 import type { Source } from './detect-sources.ts';
 
 /** In two such intervals, all stars but those at the pole leave their pixel in any frame size. */
-const SAMPLE_INTERVAL_MS = 5 * MINUTE_MS;
+const SAMPLE_INTERVAL_MS = 4.5 * MINUTE_MS;
 const FIXED_SCORE = 3;
 /** A fixed source is forgotten after it was absent from this many more samples. */
 const MAX_SCORE = FIXED_SCORE + 3;

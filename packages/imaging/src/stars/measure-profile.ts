@@ -43,7 +43,10 @@ function measureBorder(size: number): { background: number; maximum: number } {
     right += rightSample;
     bottom += bottomSample;
     left += leftSample;
-    maximum = Math.max(maximum, topSample, rightSample, bottomSample, leftSample);
+    if (topSample > maximum) maximum = topSample;
+    if (rightSample > maximum) maximum = rightSample;
+    if (bottomSample > maximum) maximum = bottomSample;
+    if (leftSample > maximum) maximum = leftSample;
   }
   const extremes = Math.min(top, right, bottom, left) + Math.max(top, right, bottom, left);
   return { background: (top + right + bottom + left - extremes) / (2 * last), maximum };
@@ -51,7 +54,7 @@ function measureBorder(size: number): { background: number; maximum: number } {
 
 function findPeakIndex(radiusPx: number): number {
   const size = 2 * radiusPx + 1;
-  const reach = Math.floor(radiusPx / 3);
+  const reach = radiusPx >> 1;
   let peakIndex = radiusPx * size + radiusPx;
   for (let row = radiusPx - reach; row <= radiusPx + reach; row++) {
     const middle = row * size + radiusPx;
@@ -77,8 +80,8 @@ export function measureProfile(
   toneCurve: ToneCurve,
 ): SourceProfile | null {
   const size = 2 * radiusPx + 1;
-  const left = Math.round(center.x) - radiusPx;
-  const top = Math.round(center.y) - radiusPx;
+  const left = ((center.x + 0.5) | 0) - radiusPx;
+  const top = ((center.y + 0.5) | 0) - radiusPx;
   if (left < 0 || top < 0 || left + size > frame.width || top + size > frame.height) return null;
   readLuminanceWindow(frame, left, top, size, toneCurve, samples);
 
@@ -95,7 +98,7 @@ export function measureProfile(
   let sumYY = 0;
   let sumXY = 0;
   for (let y = 1 - radiusPx; y < radiusPx; y++) {
-    const reach = Math.floor(Math.sqrt((radiusPx - 0.5) ** 2 - y * y));
+    const reach = Math.sqrt(radiusPx * (radiusPx - 1) - y * y) | 0;
     const middle = (y + radiusPx) * size + radiusPx;
     for (let x = -reach; x <= reach; x++) {
       flux += samples[middle + x] - background;
