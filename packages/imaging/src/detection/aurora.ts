@@ -17,6 +17,8 @@ const REFERENCE_QUANTILE = 0.25;
 const DARK_LEVELS = { 1: 6, 2: 0.5 } as Record<number, number>;
 
 const MIN_STAR_COUNT = 3;
+/** Smaller cells do not average out colour noise. */
+const MIN_CELL_SIZE_PX = 3;
 
 /** An oxygen emission line. Excesses are natural logarithms of ratios between channels. */
 interface EmissionLine {
@@ -104,7 +106,7 @@ export function detectAurora(scene: DiffuseScene): Detection | null {
   const { context, grid, skyCells } = scene;
   const { input, sun, isDark } = context;
   if (!isDark || (sun !== null && sun.altitudeDeg > MAX_SUN_ALTITUDE_DEG)) return null;
-  if (input.frame.channelCount === 1) return null;
+  if (input.frame.channelCount === 1 || grid.cellSizePx < MIN_CELL_SIZE_PX) return null;
 
   const bands = groupCellsByAltitude(scene);
   const litCells = EMISSION_LINES.flatMap((line) => {

@@ -1,6 +1,6 @@
 import { clampValue } from '@nightdome/astronomy';
 import type { Detection, PixelPoint } from '@nightdome/contracts';
-import { extent } from 'd3-array';
+import { bisectLeft, cumsum, extent } from 'd3-array';
 import type { FrameDetection, FrameInput } from '../analysis/types.ts';
 import { createDisplayFrame, createFramePipeline } from '../frames/encode-frame.ts';
 import type { Frame } from '../frames/frame.ts';
@@ -9,10 +9,16 @@ type CropBox = Detection['cropBox'];
 
 /** A crop is this much larger than its subject, and shows enough stars to locate it. */
 const PADDING_FACTOR = 1.4;
-const MIN_SIZE_FRACTION = 0.2;
+const MIN_SIZE_FRACTION = 0.15;
 const MIN_OUTPUT_SIZE_PX = 320;
 const MAX_OUTPUT_SIZE_PX = 960;
 const JPEG_QUALITY = 88;
+const WHITE_LEVEL = 255;
+const TARGET_SKY_LEVEL = 36;
+/** A streak covers more than the remaining share of its crop. */
+const HIGHLIGHT_QUANTILE = 0.997;
+/** A higher gain shows mainly noise. */
+const MAX_CONTRAST_GAIN = 4;
 
 /** A box around `points` that is square where `frame` allows it. */
 export function getCropBox(frame: Frame, points: readonly PixelPoint[]): CropBox {
@@ -46,6 +52,20 @@ function extractBox(frame: Frame, { left, top, width, height }: CropBox): Frame 
   return { width, height, channelCount, pixels };
 }
 
+/** The gain and offset that darken the sky and lift the highlights of the 8-bit `crop`. */
+function getContrastStretch({ pixels }: Frame): [gain: number, offset: number] {
+  const counts = new Uint32Array(WHITE_LEVEL + 1);
+  for (let index = 0; index < pixels.length; index++) counts[pixels[index]]++;
+  const cumulativeCounts = cumsum(counts);
+  const skyLevel = bisectLeft(cumulativeCounts, pixels.length / 2);
+  const highlightLevel = bisectLeft(cumulativeCounts, pixels.length * HIGHLIGHT_QUANTILE);
+  const gain = Math.min(
+    MAX_CONTRAST_GAIN,
+    (WHITE_LEVEL - TARGET_SKY_LEVEL) / (highlightLevel - skyLevel),
+  );
+  return [gain, TARGET_SKY_LEVEL - gain * skyLevel];
+}
+
 /** Encodes `detection.cropBox` of the frame or, for a stack, of its maximum. */
 export async function attachCrop(input: FrameInput, detection: Detection): Promise<FrameDetection> {
   // The mean of a stack has less noise, and aurora lasts long enough to show in it.
@@ -57,7 +77,9 @@ export async function attachCrop(input: FrameInput, detection: Detection): Promi
     MIN_OUTPUT_SIZE_PX,
     MAX_OUTPUT_SIZE_PX,
   );
+  const [gain, offset] = detection.startPx ? getContrastStretch(crop) : [1, 0];
   const cropJpeg = await createFramePipeline(crop)
+    .linear(gain, offset)
     .resize(sizePx, sizePx, { fit: 'inside' })
     .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
     .toBuffer();

@@ -1,6 +1,6 @@
 import type { TimeInterval } from '@nightdome/astronomy';
 import type { Detection } from '@nightdome/contracts';
-import { maxIndex, sum } from 'd3-array';
+import { maxIndex } from 'd3-array';
 import type { PeakStack } from '../../frames/frame.ts';
 import { createColorGrid, getCellCenter } from '../color-grid.ts';
 import { getSubframeInterval } from '../detection-record.ts';
@@ -14,7 +14,7 @@ import {
 
 const MIN_SUBFRAME_COUNT = 8;
 /** Moving cloud, a lamp and aurora spread their peaks over many subframes. */
-const MIN_PEAK_SHARE = 0.6;
+const MIN_PEAK_SHARE = 0.8;
 /** Steadily rising or falling light also peaks in the first or the last subframe, but weakly. */
 const MIN_OUTER_SUBFRAME_GAIN = 0.3;
 
@@ -43,16 +43,17 @@ export function findStackFlash(
   const index = maxIndex(peakCounts);
   // A flash may straddle the boundary between two subframes.
   const adjacentCount = Math.max(peakCounts[index - 1] ?? 0, peakCounts[index + 1] ?? 0);
-  if (peakCounts[index] + adjacentCount < MIN_PEAK_SHARE * sum(peakCounts)) return null;
+  if (peakCounts[index] + adjacentCount < MIN_PEAK_SHARE * glow.cells.length) return null;
   const isOuter = index === 0 || index === peakCounts.length - 1;
   if (isOuter && glow.gain < MIN_OUTER_SUBFRAME_GAIN) return null;
 
+  const isBrief = !isOuter && peakCounts[index] >= MIN_PEAK_SHARE * glow.cells.length;
   const interval = getSubframeInterval(stack, index, index);
   const hasFireball = fireballIntervals.some(
     (fireball) =>
       fireball === null || (fireball.startMs < interval.endMs && fireball.endMs > interval.startMs),
   );
-  return !hasFireball && isLightningGlow(scene, glow, !isOuter)
+  return !hasFireball && isLightningGlow(scene, glow, isBrief)
     ? createLightningDetection(scene, glow, interval)
     : null;
 }

@@ -17,7 +17,9 @@ import type { StreakScene } from './streak-scene.ts';
 import { measureCentroids } from './trace-curve.ts';
 
 const MIN_TOTAL_SIGMA = 13;
-const MAX_WIDTH_RATIO = 1.7;
+/** In star widths. The tone curve and a wake widen a bright streak. */
+const MAX_WIDTH_RATIOS = { faint: 1.8, bright: 2.3 };
+const MIN_BRIGHT_PEAK_SIGMA = 20;
 const MAX_EDGE_RATIO = 1;
 /** The surround lies this far outside the aperture. */
 const SURROUND_OFFSET_PX = 6;
@@ -42,6 +44,10 @@ const BEND_ERROR_PX = 25;
 const MIN_FIREBALL_ELONGATION = 3.5;
 const MAX_FIREBALL_WIDTH_DEG = 10;
 const MAX_FIREBALL_FLANK_LEVEL = 0.85 * SATURATION_LEVEL;
+const MAX_CLEAR_CLOUD_PCT = 2;
+const MAX_FLAT_CLOUD_ALTITUDE_DEG = 32;
+const MAX_FLAT_CLOUD_STEEPNESS = 0.45;
+const MAX_FLAT_CLOUD_PEAK_SIGMA = 30;
 const MAX_BRANCH_DISTANCE_PX = 12;
 const MIN_BRANCH_SIGMA = 3;
 const MIN_BRANCH_STRENGTH_RATIO = 0.25;
@@ -59,8 +65,12 @@ function getContrast(
 }
 
 /** Cloud wisps, contrails, auroral rays and anything on the dome are wider than a point source. */
-function isDiffuse({ widthPx, saturatedWidthPx }: Streak, { starWidthPx }: StreakScene): boolean {
-  return widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx);
+function isDiffuse(
+  { widthPx, saturatedWidthPx, peak, noise }: Streak,
+  { starWidthPx }: StreakScene,
+): boolean {
+  const maxRatio = MAX_WIDTH_RATIOS[peak >= MIN_BRIGHT_PEAK_SIGMA * noise ? 'bright' : 'faint'];
+  return widthPx > maxRatio * (starWidthPx + saturatedWidthPx);
 }
 
 /** The light of stars in a row dips between them, and they scatter around the line. */
@@ -77,8 +87,10 @@ function isStarChain(streak: Streak, scene: StreakScene): boolean {
   const radiusPx = Math.round(1.5 * scene.starWidthPx);
   const light = lightCurve.map((value) => Math.max(0, value));
   const eroded = erodeSeries(light, radiusPx);
-  if (Math.hypot(...eroded) < MIN_CONTINUOUS_SIGMA * noise) return true;
-  if (elongation > MAX_STAR_CHAIN_ELONGATION) return false;
+  const continuousSigma = Math.hypot(...eroded) / noise;
+  if (continuousSigma < MIN_CONTINUOUS_SIGMA) return true;
+  if (elongation > MAX_STAR_CHAIN_ELONGATION && continuousSigma >= 2 * MIN_CONTINUOUS_SIGMA)
+    return false;
   const scatterPx = getQuantile(
     brightSections.map(({ centroidPx }) => Math.abs(centroidPx)),
     0.7,
@@ -130,7 +142,8 @@ function isInClutter(streak: Streak, { plane }: StreakScene): boolean {
       return Math.abs(middle - (inner + outer) / 2);
     }),
   );
-  return getQuantile(deviations, 0.75) > MAX_CLUTTER_RATIO * getContrast(streak);
+  const lengthGain = Math.sqrt(Math.max(1, streak.elongation / MAX_STAR_CHAIN_ELONGATION));
+  return getQuantile(deviations, 0.75) > MAX_CLUTTER_RATIO * lengthGain * getContrast(streak);
 }
 
 function isBent({ curve, lengthDeg, totalSigma }: Streak, scene: StreakScene): boolean {
@@ -153,6 +166,17 @@ function isOverexposedSky(
   return (
     flankLevel > MAX_FIREBALL_FLANK_LEVEL ||
     saturatedWidthPx > MAX_FIREBALL_WIDTH_DEG * geometry.planePxPerDeg
+  );
+}
+
+/** Perspective flattens distant cloud into thin lines that run parallel to the horizon. */
+function isDistantCloud(streak: Streak, { context }: StreakScene): boolean {
+  const { minAltitudeDeg, maxAltitudeDeg, lengthDeg, peak, noise } = streak;
+  return (
+    (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT &&
+    minAltitudeDeg < MAX_FLAT_CLOUD_ALTITUDE_DEG &&
+    maxAltitudeDeg - minAltitudeDeg < MAX_FLAT_CLOUD_STEEPNESS * lengthDeg &&
+    peak < MAX_FLAT_CLOUD_PEAK_SIGMA * noise
   );
 }
 
@@ -187,6 +211,7 @@ function isBranch(streak: Streak, scene: StreakScene): boolean {
 /** Cheapest first. */
 const ARTIFACT_TESTS: ArtifactTest[] = [
   isDiffuse,
+  isDistantCloud,
   isOverexposedSky,
   isOutsideSky,
   isEdge,

@@ -29,7 +29,7 @@ const MAX_FRAGMENT_DEVIATION_RATIO = 0.015;
 const MAX_FRAGMENT_GAP_RATIO = 0.45;
 
 const MAX_CROWD_ELONGATION = 15;
-const CROWD_RADIUS_DEG = 15;
+const CROWD_RADIUS_DEG = 20;
 const MIN_CROWD_LINE_COUNT = 3;
 
 /** The cells of a coarse grid that traced curves cover, so that no ridge is traced twice. */

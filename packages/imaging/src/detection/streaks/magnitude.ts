@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@nightdome/contracts';
+import type { FrameInput } from '../../analysis/types.ts';
 import { getQuantile } from '../series.ts';
 import type { StreakClass } from './classify-streak.ts';
 import { getCurveLengthPx } from './curve.ts';
@@ -9,7 +10,14 @@ import type { SubframeTiming } from './subframe-timing.ts';
 
 /** 35 km/s at a height of 95 km, 45° from the radiant, in the zenith. */
 const TYPICAL_METEOR_SPEED_DEG_S = 15;
+/** Night exposures of all-sky cameras mostly lie within a factor of two, or 0.75 mag, of this. */
+const TYPICAL_EXPOSURE_MS = 30 * SECOND_MS;
 const PEAK_FLUX_QUANTILE = 0.9;
+
+function estimateExposureMs({ exposureWindow }: FrameInput): number {
+  const windowMs = exposureWindow ? exposureWindow.endMs - exposureWindow.startMs : 0;
+  return Math.min(TYPICAL_EXPOSURE_MS, windowMs || Infinity);
+}
 
 function estimateSpeedPxS(
   streak: Streak,
@@ -39,14 +47,14 @@ export function estimateMagnitude(
   timing: SubframeTiming | null,
 ): number | null {
   const { zeroPointMag, input } = context;
-  if (zeroPointMag === null || !input.exposureMs) return null;
+  if (zeroPointMag === null) return null;
+  const exposureMs = input.exposureMs || estimateExposureMs(input);
   const fluxPerPx = getQuantile(
     streak.brightSections.map(({ flux }) => flux),
     PEAK_FLUX_QUANTILE,
   );
   const pathPx =
-    (estimateSpeedPxS(streak, streakClass, timing, input.exposureMs) * input.exposureMs) /
-    SECOND_MS;
+    (estimateSpeedPxS(streak, streakClass, timing, exposureMs) * exposureMs) / SECOND_MS;
   const flux = fluxPerPx * pathPx * plane.binFactor ** 2;
   return flux > 0 ? zeroPointMag - 2.5 * Math.log10(flux) : null;
 }

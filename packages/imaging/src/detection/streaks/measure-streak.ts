@@ -1,4 +1,9 @@
-import { clampValue, getSeparationDeg, type Vector3 } from '@nightdome/astronomy';
+import {
+  clampValue,
+  convertEnuToHorizontal,
+  getSeparationDeg,
+  type Vector3,
+} from '@nightdome/astronomy';
 import { pairs, sum } from 'd3-array';
 import { applyMedianFilter, getMedian, getQuantile } from '../series.ts';
 import { type CrossSection, getFlankLevel, measureCrossSections } from './cross-section.ts';
@@ -27,6 +32,8 @@ export interface Streak {
   /** Apparent directions at even steps along `curve`. */
   directions: Vector3[];
   lengthDeg: number;
+  minAltitudeDeg: number;
+  maxAltitudeDeg: number;
   /** One for each pixel along the curve, with a margin beyond each end. */
   sections: CrossSection[];
   /** Brightness above the background at each section; it grows with the width when saturated. */
@@ -134,6 +141,7 @@ export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
       (section) => section.flux / Math.max(1, section.centerLevel - getFlankLevel(section)),
     ),
   );
+  const altitudesDeg = directions.map((direction) => convertEnuToHorizontal(direction).altitudeDeg);
   let taper: TaperFit | undefined;
   return {
     get taper() {
@@ -142,6 +150,8 @@ export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
     curve,
     directions,
     lengthDeg: sum(pairs(directions, getSeparationDeg)),
+    minAltitudeDeg: Math.min(...altitudesDeg),
+    maxAltitudeDeg: Math.max(...altitudesDeg),
     sections,
     lightCurve,
     envelope,

@@ -13,6 +13,7 @@ const ORIENTATION_COUNT = 12;
 /** Sample positions on each half of the line segment, which is too long to fit inside a star. */
 const SEGMENT_OFFSETS_PX = [1.4, 2.8, 4.2];
 const MIN_RIDGE_SIGMA = 2;
+const MIN_SEED_SIGMA = 2.25;
 const MAX_SEED_COUNT = 16_384;
 const SEED_FIELD_COUNT = 3;
 /** A static ridge keeps at least this share of its strength over this share of its length. */
@@ -164,7 +165,7 @@ export function findRidgeSeeds({ width, height, strengths }: RidgeMap): StreakSe
     table.byteOffset,
     ORIENTATION_COUNT,
     SEGMENT_OFFSETS_PX.length,
-    MIN_RIDGE_SIGMA * UNITS_PER_SIGMA,
+    MIN_SEED_SIGMA * UNITS_PER_SIGMA,
     output.byteOffset,
     MAX_SEED_COUNT,
   );

@@ -1,5 +1,3 @@
-import { convertEnuToHorizontal } from '@nightdome/astronomy';
-import { extent } from 'd3-array';
 import { isDomeGlint } from './glare.ts';
 import type { Streak } from './measure-streak.ts';
 import { isOutsideSky } from './open-sky.ts';
@@ -13,16 +11,15 @@ const MIN_MAST_STEEPNESS = 0.85;
 /** Chance rows of stars and blemishes of the dome stay below both limits at once. */
 const MIN_TOTAL_SIGMA = 26;
 const MIN_ELONGATION = 6;
-/** Without identified stars, the frame may show nothing but cloud, dew or twilight. */
-const MIN_UNCALIBRATED_TOTAL_SIGMA = 24;
+/** Anything on the dome is out of focus, and wider than this many star widths. */
+const MAX_WIDTH_RATIO = 1.6;
+const DISTINCT_ELONGATION = 12;
+const MAX_CLOUD_PCT = 70;
 
 function isForeground(streak: Streak, scene: StreakScene): boolean {
   const maxAltitudeDeg =
     MAX_FOREGROUND_ALTITUDES_DEG[scene.context.lens ? 'calibrated' : 'approximate'];
-  const [baseDeg = 0, topDeg = 0] = extent(
-    streak.directions,
-    (direction) => convertEnuToHorizontal(direction).altitudeDeg,
-  );
+  const { minAltitudeDeg: baseDeg, maxAltitudeDeg: topDeg } = streak;
   const isMast =
     baseDeg < maxAltitudeDeg + MAST_BASE_MARGIN_DEG &&
     topDeg < 2 * maxAltitudeDeg &&
@@ -30,12 +27,22 @@ function isForeground(streak: Streak, scene: StreakScene): boolean {
   return isMast || isOutsideSky(streak, scene, maxAltitudeDeg);
 }
 
-function isWeak({ totalSigma, elongation }: Streak, { context }: StreakScene): boolean {
-  if (context.lens === null && totalSigma < MIN_UNCALIBRATED_TOTAL_SIGMA) return true;
-  return totalSigma < MIN_TOTAL_SIGMA && elongation < MIN_ELONGATION;
+function isIndistinct(
+  { totalSigma, elongation, widthPx, saturatedWidthPx }: Streak,
+  { context, starWidthPx }: StreakScene,
+): boolean {
+  if (elongation >= DISTINCT_ELONGATION) return false;
+  if (widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx)) return true;
+  const isFaint = totalSigma < MIN_TOTAL_SIGMA;
+  const isShort = elongation < MIN_ELONGATION;
+  // With a site and a time, only cloud, dew or twilight prevents a calibration.
+  const isSkyHidden =
+    (context.lens === null && context.sun !== null) || (context.cloudPct ?? 0) > MAX_CLOUD_PCT;
+  const isDomeLit = context.moon !== null && context.moon.altitudeDeg > 0;
+  return (isFaint && (isShort || isSkyHidden || isDomeLit)) || (isShort && isSkyHidden);
 }
 
 /** For a lone frame, in which nothing shows whether a line has always been there. */
 export function isLikelyStatic(streak: Streak, scene: StreakScene): boolean {
-  return isWeak(streak, scene) || isForeground(streak, scene) || isDomeGlint(streak, scene);
+  return isIndistinct(streak, scene) || isForeground(streak, scene) || isDomeGlint(streak, scene);
 }

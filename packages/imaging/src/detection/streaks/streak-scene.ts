@@ -11,8 +11,8 @@ import type { SkyGeometry } from '../sky-geometry.ts';
 import { createRidgeMap, type RidgeMap } from './ridge-map.ts';
 import { findSaturatedAreas, type SaturatedArea } from './saturated-areas.ts';
 
-/** Rounding to 8 bits leaves this much noise, in levels, even in an area that looks flat. */
-const QUANTIZATION_NOISE = 0.3;
+/** Rounding and compression leave this much noise, in levels, even in an area that looks flat. */
+const QUANTIZATION_NOISE = 0.5;
 const DEFAULT_STAR_WIDTH_PX = 2.2;
 const MIN_STAR_WIDTH_PX = 1.8;
 /** Sources wider than both limits are raindrops or dew, which say nothing about the optics. */

@@ -9,6 +9,8 @@ import type { StreakScene } from './streak-scene.ts';
 
 /** Below this height above the sky, noise decides which subframe holds a pixel's maximum. */
 const MIN_VOTE_SIGMA = 3;
+/** Fainter pixels of a cross-section lie in the halo of the brightest subframe. */
+const MIN_VOTE_FRACTION = 0.3;
 const MAX_VOTE_WEIGHT = 12;
 /** The votes of a moving source follow one order of subframes; those of stars and noise do not. */
 const MIN_ORDERED_FRACTION = 0.6;
@@ -47,6 +49,8 @@ function listSectionVotes(
 ): Vote[][] {
   return sections.map((section) => {
     const votes: Vote[] = [];
+    const centerSigma = (section.centerLevel - getFlankLevel(section)) / noise;
+    const minSigma = Math.max(MIN_VOTE_SIGMA, MIN_VOTE_FRACTION * centerSigma);
     const before = getCurvePoint(curve, section.positionPx - 0.5);
     const after = getCurvePoint(curve, section.positionPx + 0.5);
     const slope = (after.y - before.y) * curve.axis.x - (after.x - before.x) * curve.axis.y;
@@ -66,7 +70,7 @@ function listSectionVotes(
       };
       const level = samplePlane(plane, point.x, point.y);
       const sigma = (level - getFlankLevel(section)) / noise;
-      if (sigma < MIN_VOTE_SIGMA || level >= SATURATION_LEVEL) continue;
+      if (sigma < minSigma || level >= SATURATION_LEVEL) continue;
       votes.push({
         positionPx: getCurvePositionPx(curve, point) + (offsetPx * slope) / (1 + slope * slope),
         subframeIndex: subframeIndices[row * maximum.width + column],
