@@ -12,6 +12,7 @@ export const HEALTH_ISSUE_CHECKS = {
   IMAGE_FROZEN: 'capture',
   PLACARD_SHOWN: 'capture',
   UPLOAD_DELAYED: 'upload',
+  UPLOAD_REFUSED: 'upload',
   SERVER_STORAGE_FULL: 'upload',
   CPU_OVERHEATED: 'cpu',
   DISK_SPACE_LOW: 'disk',

@@ -1,7 +1,7 @@
 /** Crockford's base 32, which omits I, L, O and U. */
 export const LABEL_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-/** Characters per field. The pairing code's 60 bits resist an offline search of a WPA2 handshake. */
+/** Characters per field. The pairing code's 60 bits resist an offline WPA2 search. */
 export const LABEL_FIELD_LENGTHS = { deviceId: 8, pairingCode: 12 } as const;
 export type LabelField = keyof typeof LABEL_FIELD_LENGTHS;
 

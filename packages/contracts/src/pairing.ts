@@ -8,7 +8,7 @@ export * from './pairing-label.ts';
 export const PAIRING_POLL_INTERVAL_MS = 3 * SECOND_MS;
 export const PAIRING_TIMEOUT_MS = 3 * MINUTE_MS;
 
-/** Address of a camera on its own hotspot. Only production entry points and their adapters use it. */
+/** Address of a camera on its own hotspot. Only production entries and adapters use it. */
 export const HOTSPOT_ENDPOINT = { host: '10.42.0.1', port: 8420 } as const;
 export const HOTSPOT_URL = `http://${HOTSPOT_ENDPOINT.host}:${HOTSPOT_ENDPOINT.port}`;
 

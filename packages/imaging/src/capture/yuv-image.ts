@@ -18,8 +18,8 @@ const METERING_GRID_SIZE = 32;
 const METERING_FRACTION = 0.6;
 
 /**
- * The interquartile mean of the luma in the centre of `image`, from 0 to 1. The Sun, the Moon, lamps
- * and the dark corners around a fisheye circle do not affect it.
+ * The interquartile mean of the luma in the centre of `image`, from 0 to 1. The Sun, the Moon,
+ * lamps and the dark corners around a fisheye circle do not affect it.
  */
 export function measureSkyLevel({ width, height, samples }: YuvImage): number {
   const sidePx = Math.min(width, height) * METERING_FRACTION;

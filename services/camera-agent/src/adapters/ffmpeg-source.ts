@@ -36,7 +36,7 @@ function buildArguments(options: FfmpegSourceOptions): string[] {
   ].flat();
 }
 
-/** A USB or IP camera. It meters by itself, and a frame's exposure is taken to end at its arrival. */
+/** A USB or IP camera. It meters by itself, and an exposure is taken to end at its arrival. */
 export function createFfmpegSource(options: FfmpegSourceOptions): FrameSource {
   return {
     isExposureAdjustable: false,

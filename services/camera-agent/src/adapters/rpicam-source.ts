@@ -49,7 +49,7 @@ function getActualExposure(metadata: FrameMetadata, requested: Exposure): Exposu
   };
 }
 
-/** `FrameWallClock` marks the end of the exposure, in nanoseconds or, before mid-2025, microseconds. */
+/** `FrameWallClock` marks the end of the exposure, in ns or, in builds before mid-2025, in µs. */
 function getExposureEndMs(metadata: FrameMetadata, arrivalMs: number): number {
   const wallClock = metadata.get('FrameWallClock') ?? NaN;
   const candidatesMs = [wallClock / 1e6, wallClock / 1e3];

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
-import { EMPTY_FRAME_REPORT, type FrameReport } from '@nightdome/contracts';
+import { EMPTY_FRAME_REPORT, frameReportSchema, type FrameReport } from '@nightdome/contracts';
 import {
   encodeJpeg,
   FrameAnalyzer,
@@ -60,11 +60,10 @@ async function analyzeInput(
 ): Promise<Omit<AnalyzedStack, 'jpeg'>> {
   try {
     const { report, detections } = await analysis.analyzer.analyzeFrame(input);
-    analysis.failureCount = 0;
     if (analysis.stackCount++ % STACKS_PER_STATE_SAVE === 0) await saveAnalysis(analysis);
-    return { report, detections, errorMessage: null };
+    // The server would refuse the image together with an invalid report.
+    return { report: frameReportSchema.parse(report), detections, errorMessage: null };
   } catch (error) {
-    if (++analysis.failureCount >= MAX_FAILURE_COUNT) analysis.analyzer = new FrameAnalyzer();
     return { report: EMPTY_FRAME_REPORT, detections: [], errorMessage: String(error) };
   }
 }
@@ -76,6 +75,8 @@ export function createStackAnalyzer(): StackAnalyzer {
     async analyzeStack({ stateFile, input }) {
       if (analysis?.stateFile !== stateFile) analysis = await loadAnalysis(stateFile);
       const result = await analyzeInput(analysis, input);
+      analysis.failureCount = result.errorMessage === null ? 0 : analysis.failureCount + 1;
+      if (analysis.failureCount >= MAX_FAILURE_COUNT) analysis.analyzer = new FrameAnalyzer();
       // The analysis repairs hot pixels in place, so it precedes the encoding.
       return { ...result, jpeg: await encodeJpeg(input.frame) };
     },

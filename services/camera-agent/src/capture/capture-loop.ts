@@ -14,7 +14,7 @@ import { ExposureController } from './exposure-controller.ts';
 import { StackBuilder, type CapturedStack } from './stack-builder.ts';
 
 const RESTART_DELAY_MS = 5 * SECOND_MS;
-/** Capture has stalled after this time plus three exposures, which a starting sensor may discard. */
+/** Three exposures are added to this timeout, because a starting sensor may discard them. */
 const STALL_TIMEOUT_MS = MINUTE_MS;
 
 export interface CaptureLoopOptions {

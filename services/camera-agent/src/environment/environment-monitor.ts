@@ -1,7 +1,7 @@
 import type { Heartbeat, SensorValues } from '@nightdome/contracts';
 import type { AirReading, DewHeater, SensorReader } from '../hardware.ts';
 
-/** Under a clear sky a dome radiates to about 3 °C below the air, so it fogs before the air does. */
+/** Under a clear sky a dome radiates to about 3 °C below the air, so dew forms on it first. */
 const HEATER_ON_SPREAD_C = 3;
 const HEATER_OFF_SPREAD_C = 5;
 /** Magnus coefficients over water, from Sonntag (1990). */

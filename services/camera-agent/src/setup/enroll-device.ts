@@ -10,7 +10,7 @@ import { createServerClient } from '../link/server-client.ts';
 import { waitForTimeoutOrAbort } from '../timers.ts';
 import type { EnrollmentRequest } from './network-supervisor.ts';
 
-/** A board without a real-time clock fails TLS until NTP has answered, so retries span 45 s or more. */
+/** A board without a real-time clock fails TLS until NTP has answered, hence the retries. */
 const MAX_ATTEMPT_COUNT = 10;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 const ATTEMPT_TIMEOUT_MS = 8 * SECOND_MS;

@@ -19,7 +19,7 @@ const INITIAL_SETTINGS: SettingsReport = {
   isLocalChange: false,
 };
 
-/** Reads the file of any release: a missing setting takes its default; an unknown one is ignored. */
+/** Reads any release's file: a missing setting takes its default; an unknown one is ignored. */
 const storedSettingsSchema = settingsReportSchema.extend({
   values: settingValuesSchema
     .partial()

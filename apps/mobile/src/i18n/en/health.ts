@@ -52,6 +52,7 @@ export const health = {
     IMAGE_FROZEN: 'The image is frozen',
     PLACARD_SHOWN: 'The camera is not capturing',
     UPLOAD_DELAYED: 'Uploads are behind',
+    UPLOAD_REFUSED: 'The server refuses uploads',
     SERVER_STORAGE_FULL: 'The server is full',
     CPU_OVERHEATED: 'The processor is too hot',
     DISK_SPACE_LOW: 'Little disk space left',

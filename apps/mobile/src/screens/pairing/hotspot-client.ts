@@ -53,7 +53,7 @@ async function findCamera(
   return status?.deviceId === deviceId ? { url, status } : null;
 }
 
-/** Joins the hotspot for the duration of `operation`. Gives null when the camera does not answer. */
+/** Joins the hotspot while `operation` runs. Gives null when the camera does not answer. */
 async function runOnHotspot<Result>(
   options: HotspotOptions,
   operation: (camera: ReachedCamera) => Promise<Result>,

@@ -101,6 +101,9 @@ export function checkHeartbeat(heartbeat: Heartbeat): HealthHints {
         ? CAPTURE_FAILURE_HINTS[captureStall.cause]
         : `No image for ${formatDuration(captureStall.durationMs)}. Capture was restarted; if this continues, check the sensor's cable.`),
     SERVER_STORAGE_FULL: isServerFull && FETCH_ERROR_HINTS.STORAGE_FULL,
+    UPLOAD_REFUSED:
+      uploadErrorCode === 'VALIDATION_FAILED' &&
+      'The server does not understand what the camera sends. Update both to the same release.',
     UPLOAD_DELAYED:
       !isServerFull &&
       queuedUploadCount > MAX_QUEUED_UPLOAD_COUNT &&
