@@ -9,6 +9,8 @@ import { withOpenFile } from './file-access.ts';
 export const BASE_FRAMES_PER_SECOND = 24;
 
 const MAX_VIDEO_SIZE: FrameSize = { width: 1920, height: 1080 };
+/** Larger frames are halved, down to this height, which keeps encoding cheaper than decoding. */
+const MIN_REDUCED_HEIGHT_PX = 720;
 /** Indexed by the number of encoder failures, whose usual cause is lack of memory. */
 const RETRY_SCALES = [1, 2 / 3, 4 / 9];
 /** One macroblock. */
@@ -35,7 +37,8 @@ export class VideoEncoderError extends Error {
 
 /** The even size of the timelapse for frames of `frameSize`. */
 export function getVideoSize(frameSize: FrameSize, encoderFailureCount: number = 0): FrameSize {
-  const fullSize = fitFrameSize(frameSize, MAX_VIDEO_SIZE);
+  const height = Math.max(MIN_REDUCED_HEIGHT_PX, frameSize.height / 2);
+  const fullSize = fitFrameSize(fitFrameSize(frameSize, { ...frameSize, height }), MAX_VIDEO_SIZE);
   const scale = RETRY_SCALES[Math.min(encoderFailureCount, RETRY_SCALES.length - 1)];
   const scaleSide = (sidePx: number): number =>
     Math.max(MIN_VIDEO_SIDE_PX, 2 * Math.floor((sidePx * scale) / 2));
