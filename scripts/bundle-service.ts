@@ -1,18 +1,15 @@
 /**
- * Bundles a service with its workspace packages into `dist/`. Other dependencies stay external.
+ * Bundles a service into `dist/`. A few large files start much faster than thousands of small ones.
  * Usage: tsx bundle-service.ts <output name>=<entry file>...
  */
 import { rmSync } from 'node:fs';
-import { build, type Plugin } from 'esbuild';
+import { build } from 'esbuild';
 
-const externalDependencies: Plugin = {
-  name: 'external-dependencies',
-  setup(bundler) {
-    bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-      kind === 'entry-point' || path.startsWith('@nightdome/') ? null : { external: true },
-    );
-  },
-};
+/** These load native code or worker files from their own directories. */
+const EXTERNAL_PACKAGES = ['better-sqlite3', 'piscina', 'sharp'];
+/** Bundled CommonJS packages call `require` for Node's own modules. */
+const REQUIRE_BANNER =
+  "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);";
 
 rmSync('dist', { recursive: true, force: true });
 await build({
@@ -20,9 +17,9 @@ await build({
   outdir: 'dist',
   bundle: true,
   splitting: true,
-  sourcemap: true,
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  plugins: [externalDependencies],
+  external: EXTERNAL_PACKAGES,
+  banner: { js: REQUIRE_BANNER },
 });
