@@ -55,7 +55,7 @@ export function analyzeFrame(stream: AnalysisStream, input: FrameInput): Promise
     if (session.lastResult?.frameId !== input.frameId) {
       const { report, detections } = await session.analyzer.analyzeFrame(input);
       session.lastResult = { frameId: input.frameId, report, detections };
-      if (detections.length > 0) requestCheckpoint();
+      if (detections.length > 0 || session.analyzer.hasPendingDetections()) requestCheckpoint();
     }
     return session.lastResult;
   });

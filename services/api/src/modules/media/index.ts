@@ -8,6 +8,8 @@ import { deleteStrayFiles, STRAY_FILE_AGE_MS } from './disk-space.ts';
 import { createMediaKey, getMediaPath, type MediaCategory } from './media-files.ts';
 import { isVisibleToAudience, verifyMediaGrant } from './media-urls.ts';
 
+/** Files that a camera sent may carry GPS tags, so visitors get re-encoded copies. */
+const UPLOADED_CATEGORIES: string[] = ['frames', 'events'] satisfies MediaCategory[];
 const PUBLIC_FRAME_CACHE_BYTES = 32 * 2 ** 20;
 const OWNER_CACHE_CONTROL = 'private, max-age=86400, immutable';
 /** Revalidation makes the sharing switches apply to copies in browser caches too. */
@@ -19,7 +21,6 @@ function throwNotFound(): never {
 
 export function createMediaModule(context: ServerContext): ServerModule {
   const { dataDirectory } = context.config;
-  // An original frame may carry GPS tags, so visitors get a re-encoded copy.
   const publicFrames = new LRUCache<string, Uint8Array>({
     maxSize: PUBLIC_FRAME_CACHE_BYTES,
     sizeCalculation: (jpeg) => jpeg.length,
@@ -41,7 +42,7 @@ export function createMediaModule(context: ServerContext): ServerModule {
 
         const isOwner = audience === 'owner';
         response.set('Cache-Control', isOwner ? OWNER_CACHE_CONTROL : PUBLIC_CACHE_CONTROL);
-        if (!isOwner && category === 'frames') {
+        if (!isOwner && UPLOADED_CATEGORIES.includes(category)) {
           response.type('jpeg').send(await publicFrames.forceFetch(key));
         } else {
           response.sendFile(key, { root: getMediaPath(dataDirectory, '') });

@@ -3,7 +3,6 @@ import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-/** Only `frames` holds files as the camera sent them; the server writes the others without EXIF. */
 export type MediaCategory = 'frames' | 'renditions' | 'thumbnails' | 'products' | 'events';
 
 export function createMediaKey(
