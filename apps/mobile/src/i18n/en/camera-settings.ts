@@ -45,7 +45,8 @@ export const cameraSettings = {
     footer: 'These switches apply at once. Others see the location only to about 10 km.',
     shared: {
       title: 'Share this camera',
-      caption: 'Off hides its name, place and pictures from everyone.',
+      caption:
+        'Off hides it from everyone. Shared pictures can reveal more than the rounded position.',
     },
     publicPage: {
       title: 'Public page',
