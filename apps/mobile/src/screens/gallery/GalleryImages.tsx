@@ -51,7 +51,9 @@ export function GalleryImages({
   const openIndex = images.findIndex(({ id }) => id === openImageId);
 
   const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching && !query.error) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
   };
   const openImage = (index: number): void => {
     setOpenImageId(images[index].id);
@@ -84,7 +86,7 @@ export function GalleryImages({
           contentContainerStyle={[contentStyle, { paddingTop: 0 }]}
           refreshControl={refreshControl}
           onOpen={setOpenImageId}
-          onEndReached={loadNextPage}
+          onNearEnd={loadNextPage}
           ListFooterComponent={
             query.hasNextPage ? (
               <Button

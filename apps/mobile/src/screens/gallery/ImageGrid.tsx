@@ -19,6 +19,7 @@ import { buildGridRows, type GridRow } from './grid-rows.ts';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_SIZE = 170;
+const PREFETCH_SCREEN_COUNT = 6;
 const TILE_GAP = spacing.sm;
 /** At a font scale of 1. */
 const CAPTION_HEIGHT = 20;
@@ -55,12 +56,14 @@ interface ImageGridProps
     Pick<ImageTileProps, 'rules' | 'onOpen'>,
     Pick<
       FlatListProps<GridRow>,
-      'contentContainerStyle' | 'refreshControl' | 'onEndReached' | 'ListFooterComponent'
+      'contentContainerStyle' | 'refreshControl' | 'ListFooterComponent'
     > {
   images: CameraImage[];
   nights: Night[];
   /** Width inside the padding of `contentContainerStyle`. */
   contentWidth: number;
+  /** Called repeatedly while the end is near. */
+  onNearEnd: () => void;
 }
 
 export function ImageGrid({
@@ -69,6 +72,7 @@ export function ImageGrid({
   contentWidth,
   rules,
   onOpen,
+  onNearEnd,
   ...listProps
 }: ImageGridProps): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -116,7 +120,11 @@ export function ImageGrid({
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={5}
-      onEndReachedThreshold={5}
+      // onEndReached waits for the last row to be mounted, so it misses a jump to the end.
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        if (contentSize.height - contentOffset.y < PREFETCH_SCREEN_COUNT * layoutMeasurement.height)
+          onNearEnd();
+      }}
       {...listProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { LocalTimeRules, StripImage } from '@nightdome/contracts';
-import { radii, spacing } from '@nightdome/design-tokens';
+import { radii } from '@nightdome/design-tokens';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';

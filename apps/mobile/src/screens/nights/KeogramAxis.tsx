@@ -14,7 +14,7 @@ import { formatTime, formatTimeWithSeconds } from '../../format/time.ts';
 import { useElementSize } from '../../hooks/useElementSize.ts';
 import { createStyles } from '../../theme/create-styles.ts';
 import { useTheme } from '../../theme/useTheme.ts';
-import { SeekSurface } from './SeekSurface.tsx';
+import { SeekSurface } from '../../components/SeekSurface.tsx';
 import {
   findFrameIndex,
   getAxisFraction,

@@ -13,7 +13,7 @@ import { useIsOffline } from '../../hooks/useIsOffline.ts';
 import { resolveServerUrl } from '../../services/api-client.ts';
 import { createStyles } from '../../theme/create-styles.ts';
 import { useTheme } from '../../theme/useTheme.ts';
-import { SeekSurface } from './SeekSurface.tsx';
+import { SeekSurface } from '../../components/SeekSurface.tsx';
 import { useVideoPlayback, type VideoPlayback } from './useVideoPlayback.ts';
 
 /** Leaves room for the time axis below the picture. */

@@ -7,7 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useElementSize } from '../../hooks/useElementSize.ts';
+import { useElementSize } from '../hooks/useElementSize.ts';
 
 const STEPS_BY_KEY: Record<string, number | undefined> = { ArrowLeft: -1, ArrowRight: 1 };
 
