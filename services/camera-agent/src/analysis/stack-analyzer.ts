@@ -49,9 +49,14 @@ async function loadAnalysis(stateFile: string): Promise<CameraAnalysis> {
   return { stateFile, analyzer, stackCount: 0, failureCount: 0 };
 }
 
-/** A full disk must not stop uploads, and the next save replaces a missed one. */
+/** Skipped when the disk is full, or when a new enrollment has removed the directory. */
 async function saveAnalysis({ stateFile, analyzer }: CameraAnalysis): Promise<void> {
-  await writeFileAtomic(stateFile, serialize(analyzer.exportState())).catch(() => undefined);
+  try {
+    await writeFileAtomic(stateFile, serialize(analyzer.exportState()));
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code !== 'ENOSPC' && code !== 'ENOENT') throw error;
+  }
 }
 
 async function analyzeInput(
