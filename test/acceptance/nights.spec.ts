@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@nightdome/contracts';
 import type { Locator, Page } from '@playwright/test';
 import { createFisheyeLens, createSkySimulator, DARK_SITE } from '../../dev/simulator/index.ts';
 import { recordEvent } from '../../services/api/src/modules/events/record-event.ts';
+import { ensureNight } from '../../services/api/src/modules/nights/ensure-night.ts';
 import type { AcceptanceServer, TestUser } from '../support/acceptance-server.ts';
 import {
   expect,
@@ -206,5 +207,24 @@ test.describe('without ffmpeg', () => {
     await expect(page.getByText('ffmpeg is not installed')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Play timelapse' })).toBeDisabled();
     await expect(page.getByRole('button', { name: 'Star trails' })).toBeVisible();
+  });
+});
+
+test.describe('in polar day', () => {
+  test.use({ startTimeMs: Date.parse('2026-06-21T20:00:00Z') });
+
+  test('the list starts empty, and a night says that it has no darkness', async ({
+    signedInPage: page,
+    server,
+    user,
+  }) => {
+    const camera = await server.createCamera(user, { lat: 69.65, lon: 18.96 });
+    await page.goto('/app/nights');
+    await expect(page.getByText('No nights yet')).toBeVisible();
+
+    const night = ensureNight(server.context, camera, server.clock.getTimeMs());
+    await page.goto(`/app/nights/${night.id}`);
+    await expect(page.getByText('No darkness tonight')).toBeVisible();
+    await expect(page.getByText('No events this night')).toBeVisible();
   });
 });

@@ -1,10 +1,11 @@
 import { mkdirSync, rmSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import type { TimeInterval } from '@nightdome/astronomy';
 import type { TimelapseFailure, TrailExclusionReason } from '@nightdome/contracts';
 import { sort } from 'd3-array';
-import writeFileAtomic from 'write-file-atomic';
 import { createFramePipeline, encodeJpeg } from '../frames/encode-frame.ts';
 import type { Frame } from '../frames/frame.ts';
+import { createFileAtomically } from './file-access.ts';
 import {
   getCommonestSize,
   readFrameRecords,
@@ -64,14 +65,18 @@ export interface NightProductsResult {
   skippedFrames: SkippedFrame[];
 }
 
+function writeJpeg(outputPath: string, jpeg: Buffer): Promise<void> {
+  return createFileAtomically(outputPath, (temporaryPath) => writeFile(temporaryPath, jpeg));
+}
+
 async function writeKeogram(
   keogram: Frame,
   axis: TimeInterval,
   { outputPaths, timeZone }: NightProductsRequest,
 ): Promise<void> {
-  await writeFileAtomic(outputPaths.keogram, await encodeKeogram(keogram, axis, timeZone));
+  await writeJpeg(outputPaths.keogram, await encodeKeogram(keogram, axis, timeZone));
   if (!outputPaths.keogramThumbnail) return;
-  await writeFileAtomic(outputPaths.keogramThumbnail, await encodeKeogramThumbnail(keogram));
+  await writeJpeg(outputPaths.keogramThumbnail, await encodeKeogramThumbnail(keogram));
 }
 
 async function writeStarTrails(trails: Frame, outputPaths: ProductPaths): Promise<void> {
@@ -79,10 +84,10 @@ async function writeStarTrails(trails: Frame, outputPaths: ProductPaths): Promis
   const jpeg = await createFramePipeline(trails)
     .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
-  await writeFileAtomic(outputPaths.startrails, jpeg);
+  await writeJpeg(outputPaths.startrails, jpeg);
   if (!outputPaths.startrailsThumbnail) return;
   const thumbnail = await encodeJpeg(trails, STAR_TRAILS_THUMBNAIL_SIZE_PX);
-  await writeFileAtomic(outputPaths.startrailsThumbnail, thumbnail);
+  await writeJpeg(outputPaths.startrailsThumbnail, thumbnail);
 }
 
 async function writeTimelapse(

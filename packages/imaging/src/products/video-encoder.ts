@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { fsyncSync, renameSync, rmSync } from 'node:fs';
-import path from 'node:path';
 import { MINUTE_MS, type TimelapseFailure } from '@nightdome/contracts';
 import { execa } from 'execa';
 import { fitFrameSize, type FrameSize } from '../frames/scale-frame.ts';
-import { withOpenFile } from './file-access.ts';
+import { createFileAtomically } from './file-access.ts';
 
 export const BASE_FRAMES_PER_SECOND = 24;
 
@@ -52,10 +49,8 @@ interface FfmpegJob {
   outputPath: string;
 }
 
-/** Runs ffmpeg. `outputPath` appears only once it is complete and on disk. */
-async function writeVideo(job: FfmpegJob, options: string[], input: string = ''): Promise<void> {
-  const temporaryPath = path.resolve(`${job.outputPath}.${randomUUID()}.tmp`);
-  try {
+function writeVideo(job: FfmpegJob, options: string[], input: string = ''): Promise<void> {
+  return createFileAtomically(job.outputPath, async (temporaryPath) => {
     const result = await execa(
       job.ffmpegPath,
       ['-nostdin', '-v', 'error', '-xerror', ...options, '-f', 'mp4', temporaryPath],
@@ -78,11 +73,7 @@ async function writeVideo(job: FfmpegJob, options: string[], input: string = '')
         `ffmpeg failed with ${cause} ${errorOutput}`.trim(),
       );
     }
-    withOpenFile(temporaryPath, 'r+', fsyncSync);
-    renameSync(temporaryPath, job.outputPath);
-  } finally {
-    rmSync(temporaryPath, { force: true });
-  }
+  });
 }
 
 /** Encodes raw YUV 4:2:0 files of one frame each. */
