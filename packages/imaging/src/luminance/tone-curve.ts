@@ -21,14 +21,13 @@ function createLookupTable(toneCurve: ToneCurve): Float32Array {
   );
 }
 
-const LOOKUP_TABLES = { linear: createLookupTable('linear'), srgb: createLookupTable('srgb') };
+const LINEAR_TABLE = createLookupTable('linear');
+const SRGB_TABLE = createLookupTable('srgb');
 
-/** Rec. 709 weights, which are close to the V band of the catalog's magnitudes. */
-function getLuminance(red: number, green: number, blue: number): number {
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-/** Writes the linear luminance of a square of `sizePx`, which must lie in `frame`, to `target`. */
+/**
+ * Writes the linear light of a square of `sizePx`, which must lie in `frame`, to `target`. Of a
+ * colour frame it reads green, which is close to the V band of the catalog's magnitudes.
+ */
 export function readLuminanceWindow(
   { width, channelCount, pixels }: Frame,
   left: number,
@@ -37,24 +36,13 @@ export function readLuminanceWindow(
   toneCurve: ToneCurve,
   target: Float32Array,
 ): void {
-  const table = LOOKUP_TABLES[toneCurve];
-  const green = channelCount === 3 ? 1 : 0;
-  const blue = 2 * green;
+  const table = toneCurve === 'linear' ? LINEAR_TABLE : SRGB_TABLE;
+  const isDeep = pixels instanceof Uint16Array;
   for (let row = 0; row < sizePx; row++) {
-    let offset = ((top + row) * width + left) * channelCount;
+    let offset = ((top + row) * width + left) * channelCount + (channelCount >> 1);
     const end = (row + 1) * sizePx;
-    if (pixels instanceof Uint16Array) {
-      for (let index = row * sizePx; index < end; index++, offset += channelCount) {
-        target[index] = getLuminance(pixels[offset], pixels[offset + green], pixels[offset + blue]);
-      }
-    } else {
-      for (let index = row * sizePx; index < end; index++, offset += channelCount) {
-        target[index] = getLuminance(
-          table[pixels[offset]],
-          table[pixels[offset + green]],
-          table[pixels[offset + blue]],
-        );
-      }
+    for (let index = row * sizePx; index < end; index++, offset += channelCount) {
+      target[index] = isDeep ? pixels[offset] : table[pixels[offset]];
     }
   }
 }

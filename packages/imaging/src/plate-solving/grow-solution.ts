@@ -1,6 +1,8 @@
 import { getRadialScalePxPerRad, RADIANS_PER_DEGREE } from '@nightdome/astronomy';
 import type { LensModel } from '@nightdome/contracts';
 import { mean, quantile } from 'd3-array';
+import type { Source } from '../stars/detect-sources.ts';
+import { getCompleteness } from './completeness.ts';
 import type { Seed } from './find-seeds.ts';
 import {
   createFisheyePrior,
@@ -9,7 +11,7 @@ import {
   listSquaredResiduals,
   type StarMatch,
 } from './fit-lens.ts';
-import { convertPixelsToDegrees } from './lens-parameters.ts';
+import { convertPixelsToDegrees, getPositionSigmaPx } from './lens-parameters.ts';
 import { createStarPredictor, matchStars, matchUncertainStars } from './match-stars.ts';
 import type { SkyStar } from './sky-stars.ts';
 import { isInsideFrame, type SourceField } from './source-field.ts';
@@ -18,10 +20,7 @@ const GROWTH_STAR_COUNT = 300;
 const MAX_GROWTH_STEP_COUNT = 10;
 /** A seed that has less evidence after its first fit is a coincidence. */
 const MIN_GROWTH_EVIDENCE = 12;
-/**
- * The fit alone explains five matches, and a search tries a million seeds, so random points reach
- * about half of this. It takes a dozen bright stars.
- */
+/** About a dozen bright stars. The fit alone explains five, and a search tries a million seeds. */
 const MIN_SOLUTION_EVIDENCE = 55;
 const MIN_ASSESSED_ALTITUDE_SINE = Math.sin(20 * RADIANS_PER_DEGREE);
 
@@ -32,6 +31,8 @@ export interface PlateSolution extends LensEstimate {
   rmsDeg: number;
   /** Predicted error that nine tenths of the sky in the frame stay below. */
   uncertaintyDeg: number;
+  /** See `getCompleteness`. */
+  completeness: number;
 }
 
 export function getRmsDeg(lens: LensModel, matches: StarMatch[]): number {
@@ -48,7 +49,7 @@ function isPhysicalLens(lens: LensModel, seedLens: LensModel): boolean {
 
 function getUncertaintyDeg(estimate: LensEstimate, stars: SkyStar[]): number {
   const variances = stars
-    .filter(({ apparentEnu }) => apparentEnu[2] > MIN_ASSESSED_ALTITUDE_SINE)
+
     .map(createStarPredictor(estimate, 0))
     .filter((prediction) => isInsideFrame(estimate.lens, prediction))
     .map(({ varianceX, varianceY }) => varianceX + varianceY);
@@ -62,7 +63,7 @@ function getUncertaintyDeg(estimate: LensEstimate, stars: SkyStar[]): number {
 export function growSolution(
   seed: Seed,
   stars: SkyStar[],
-  field: SourceField,
+  field: SourceField<Source>,
 ): PlateSolution | null {
   const prior = createFisheyePrior(seed.lens);
   const brightStars = stars.slice(0, GROWTH_STAR_COUNT);
@@ -82,12 +83,21 @@ export function growSolution(
   if (!estimate || !isPhysicalLens(estimate.lens, seed.lens)) return null;
   const { matches, evidence } = matchStars(estimate.lens, stars, field);
   if (evidence < MIN_SOLUTION_EVIDENCE) return null;
+  const highStars = brightStars.filter(
+    ({ apparentEnu }) => apparentEnu[2] > MIN_ASSESSED_ALTITUDE_SINE,
+  );
+  const completeness = getCompleteness(estimate.lens, highStars, matches, field);
   const rmsDeg = getRmsDeg(estimate.lens, matches);
+  // A lens that fits worse than expected also extrapolates worse.
+  const expectedRmsDeg = convertPixelsToDegrees(estimate.lens, getPositionSigmaPx(estimate.lens));
+  const uncertaintyDeg =
+    getUncertaintyDeg(estimate, highStars) * Math.max(1, rmsDeg / expectedRmsDeg);
   return {
     ...estimate,
     matches,
     evidence,
     rmsDeg,
-    uncertaintyDeg: getUncertaintyDeg(estimate, brightStars),
+    completeness,
+    uncertaintyDeg,
   };
 }

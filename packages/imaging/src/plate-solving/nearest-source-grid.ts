@@ -1,3 +1,4 @@
+import type { Source } from '../stars/detect-sources.ts';
 import type { SourceField } from './source-field.ts';
 
 const CELLS_ON_LONG_SIDE = 384;
@@ -7,11 +8,11 @@ const CLAIM_PROBABILITY = 0.15;
 
 /** A raster of the most significant source near each position, for lookups in constant time. */
 export class NearestSourceGrid {
-  readonly field: SourceField;
+  readonly field: SourceField<Source>;
   private readonly cellsPerPx: number;
   private readonly ranks = new Int16Array(CELLS_ON_LONG_SIDE ** 2).fill(-1);
 
-  constructor(field: SourceField) {
+  constructor(field: SourceField<Source>) {
     this.field = field;
     this.cellsPerPx = CELLS_ON_LONG_SIDE / Math.max(field.size.width, field.size.height);
     const probabilities = new Float32Array(this.ranks.length).fill(CLAIM_PROBABILITY);

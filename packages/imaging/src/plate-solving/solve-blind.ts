@@ -13,6 +13,10 @@ import { listStarPatterns } from './star-patterns.ts';
 export const SKY_STAR_COUNT = 500;
 const MIN_SOURCE_COUNT = 12;
 const MAX_UNCERTAINTY_DEG = 0.4;
+/** A lens that fits only one part of the sky stays below a half. */
+const MIN_COMPLETENESS = 0.62;
+/** Below this, the search goes on in case a later pass finds a better lens. */
+const FINAL_COMPLETENESS = 0.9;
 /** The search tolerates this much tilt, so a closer zenith needs no search of its own. */
 const SEARCHED_ZENITH_RADIUS_DEG = 9;
 
@@ -36,14 +40,14 @@ const PASSES: SearchPass[] = [
 
 export type SolveResult =
   | { outcome: 'solved'; solution: PlateSolution }
-  /** Stars were recognised, but in too small a part of the sky to fix the lens. */
+  /** Stars were recognised, but only in a part of the sky that does not fix the lens. */
   | { outcome: 'underdetermined'; solution: PlateSolution }
   /** Stars were recognised, but they do not belong to the stated site and time. */
   | { outcome: 'implausible'; solution: PlateSolution; diagnosis: CalibrationDiagnosis | null }
   | { outcome: 'unrecognized' };
 
-function isWellDetermined({ uncertaintyDeg }: PlateSolution): boolean {
-  return uncertaintyDeg <= MAX_UNCERTAINTY_DEG;
+function isWellDetermined({ uncertaintyDeg, completeness }: PlateSolution): boolean {
+  return uncertaintyDeg <= MAX_UNCERTAINTY_DEG && completeness >= MIN_COMPLETENESS;
 }
 
 /** Decides whether `solution`, found in the sky of `solved`, calibrates the `stated` camera. */
@@ -79,7 +83,7 @@ function searchSky(
       // One seed can settle on a lens that fits only its part of the sky; two rarely agree on it.
       const isRepeated = best !== null && Math.abs(solution.evidence / best.evidence - 1) < 0.03;
       if (!best || solution.evidence > best.evidence) best = solution;
-      if (isRepeated && isWellDetermined(best)) return best;
+      if (isRepeated && best.completeness >= FINAL_COMPLETENESS) return best;
     }
   }
   return best;

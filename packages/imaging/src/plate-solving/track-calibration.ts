@@ -101,6 +101,11 @@ function getShiftDeg(lens: LensModel, { matches, rmsDeg }: PlateSolution): numbe
   return Math.sqrt(Math.max(0, getRmsDeg(lens, matches) ** 2 - rmsDeg ** 2));
 }
 
+/** A fit to part of the sky also removes residuals that are due to the dome, not to a shift. */
+function isSameLens({ lens, rmsDeg }: Calibration, solution: PlateSolution): boolean {
+  return getShiftDeg(lens, solution) <= Math.max(MAX_REFINABLE_SHIFT_DEG, MAX_RMS_GROWTH * rmsDeg);
+}
+
 function refineEstimate(
   { calibration, information }: NonNullable<TrackerState['known']>,
   solution: PlateSolution,
@@ -120,7 +125,7 @@ function adoptSolution(state: TrackerState, solution: PlateSolution, timeMs: num
   const solvedAt = formatTimestamp(timeMs);
   const shiftDeg = state.known ? getShiftDeg(state.known.calibration.lens, solution) : 0;
   const { lens, information } =
-    state.known && shiftDeg <= MAX_REFINABLE_SHIFT_DEG
+    state.known && isSameLens(state.known.calibration, solution)
       ? refineEstimate(state.known, solution, timeMs)
       : solution;
   const calibration = {
@@ -173,8 +178,7 @@ function applyResult(state: TrackerState, result: SolveResult, timeMs: number): 
     state.isTrusted = false;
     state.diagnosis = result.diagnosis;
   } else if (result.outcome === 'underdetermined' && state.known) {
-    state.isTrusted =
-      getShiftDeg(state.known.calibration.lens, result.solution) <= MAX_REFINABLE_SHIFT_DEG;
+    state.isTrusted = isSameLens(state.known.calibration, result.solution);
   }
 }
 

@@ -22,7 +22,7 @@ export function createFixedSourceMap(): FixedSourceMap {
 }
 
 function packPosition({ x, y }: PixelPoint): number {
-  return Math.round(y) * 0x10000 + Math.round(x);
+  return ((Math.round(y) << 16) | Math.round(x)) >>> 0;
 }
 
 export function findFixedSources(
