@@ -22,4 +22,5 @@ await build({
   target: 'node20',
   external: EXTERNAL_PACKAGES,
   banner: { js: REQUIRE_BANNER },
+  define: { __filename: 'import.meta.filename' },
 });
