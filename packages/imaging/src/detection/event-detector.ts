@@ -39,12 +39,15 @@ export class EventDetector {
     const { input } = context;
     const summary = summarizeFrame(context);
     const geometry = createSkyGeometry(context);
+    const scene = createDiffuseScene(context, geometry, summary.grid);
+    const aurora = detectAurora(scene);
     const detections = await this.resetAfterGap(summary);
 
     let fireballs: StreakObservation[] = [];
     // The lightning detector needs the fireballs even when they are not reported.
     if (context.isDark && (input.toggles.detectMeteors || input.toggles.detectLightning)) {
-      const update = await trackStreaks(createStreakScene(context, geometry), this.state.streaks);
+      const streakScene = createStreakScene(context, geometry, aurora !== null);
+      const update = await trackStreaks(streakScene, this.state.streaks);
       this.state.streaks = update.state;
       fireballs = update.observations.filter(({ isSaturatedMeteor }) => isSaturatedMeteor);
       detections.push(...update.finalDetections);
@@ -53,10 +56,8 @@ export class EventDetector {
       this.state.streaks = null;
     }
 
-    const scene = createDiffuseScene(context, geometry, summary.grid);
     detections.push(...(await this.detectLightning(scene, fireballs)));
-    const aurora = input.toggles.detectAurora ? detectAurora(scene) : null;
-    if (aurora) detections.push(await attachCrop(input, aurora));
+    if (aurora && input.toggles.detectAurora) detections.push(await attachCrop(input, aurora));
     this.state.history = [...this.state.history, summary].slice(-MAX_VIDEO_FLASH_FRAME_COUNT);
     return detections;
   }

@@ -8,18 +8,15 @@ import {
   getCurvePositionPx,
   listCurvePoints,
 } from './curve.ts';
+import { isAuroralRay, isDiffuse, isDistantCloud, isOverexposedSky } from './diffuse-lines.ts';
 import { isGlareSpike } from './glare.ts';
 import type { Streak } from './measure-streak.ts';
 import { isOutsideSky } from './open-sky.ts';
 import { getRidgeSigma } from './ridge-map.ts';
-import { SATURATION_LEVEL } from './saturated-areas.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { measureCentroids } from './trace-curve.ts';
 
-const MIN_TOTAL_SIGMA = 13;
-/** In star widths. The tone curve and a wake widen a bright streak. */
-const MAX_WIDTH_RATIOS = { faint: 1.8, bright: 2.3 };
-const MIN_BRIGHT_PEAK_SIGMA = 20;
+const MIN_TOTAL_SIGMA = 15;
 const MAX_EDGE_RATIO = 1;
 /** The surround lies this far outside the aperture. */
 const SURROUND_OFFSET_PX = 6;
@@ -42,12 +39,6 @@ const MAX_BEND_TEST_LENGTH_DEG = 15;
 /** Three times the error of a sagitta, at a total signal-to-noise ratio of 1. */
 const BEND_ERROR_PX = 25;
 const MIN_FIREBALL_ELONGATION = 3.5;
-const MAX_FIREBALL_WIDTH_DEG = 10;
-const MAX_FIREBALL_FLANK_LEVEL = 0.85 * SATURATION_LEVEL;
-const MAX_CLEAR_CLOUD_PCT = 2;
-const MAX_FLAT_CLOUD_ALTITUDE_DEG = 32;
-const MAX_FLAT_CLOUD_STEEPNESS = 0.45;
-const MAX_FLAT_CLOUD_PEAK_SIGMA = 30;
 const MAX_BRANCH_DISTANCE_PX = 12;
 const MIN_BRANCH_SIGMA = 3;
 const MIN_BRANCH_STRENGTH_RATIO = 0.25;
@@ -62,15 +53,6 @@ function getContrast(
   return getMedian(
     brightSections.map((section) => section.centerLevel - getReferenceLevel(section)),
   );
-}
-
-/** Cloud wisps, contrails, auroral rays and anything on the dome are wider than a point source. */
-function isDiffuse(
-  { widthPx, saturatedWidthPx, peak, noise }: Streak,
-  { starWidthPx }: StreakScene,
-): boolean {
-  const maxRatio = MAX_WIDTH_RATIOS[peak >= MIN_BRIGHT_PEAK_SIGMA * noise ? 'bright' : 'faint'];
-  return widthPx > maxRatio * (starWidthPx + saturatedWidthPx);
 }
 
 /** The light of stars in a row dips between them, and they scatter around the line. */
@@ -154,32 +136,6 @@ function isBent({ curve, lengthDeg, totalSigma }: Streak, scene: StreakScene): b
   return Math.abs(sagittaPx) > MAX_BEND_RATIO * lengthPx + BEND_ERROR_PX / totalSigma;
 }
 
-/** Twilight, aurora and moonlit cloud also saturate, but fade slowly to both sides. */
-function isOverexposedSky(
-  { brightSections, saturatedWidthPx }: Streak,
-  { geometry }: StreakScene,
-): boolean {
-  if (saturatedWidthPx === 0) return false;
-  const flankLevel = getMedian(
-    brightSections.map(({ leftLevel, rightLevel }) => Math.max(leftLevel, rightLevel)),
-  );
-  return (
-    flankLevel > MAX_FIREBALL_FLANK_LEVEL ||
-    saturatedWidthPx > MAX_FIREBALL_WIDTH_DEG * geometry.planePxPerDeg
-  );
-}
-
-/** Perspective flattens distant cloud into thin lines that run parallel to the horizon. */
-function isDistantCloud(streak: Streak, { context }: StreakScene): boolean {
-  const { minAltitudeDeg, maxAltitudeDeg, lengthDeg, peak, noise } = streak;
-  return (
-    (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT &&
-    minAltitudeDeg < MAX_FLAT_CLOUD_ALTITUDE_DEG &&
-    maxAltitudeDeg - minAltitudeDeg < MAX_FLAT_CLOUD_STEEPNESS * lengthDeg &&
-    peak < MAX_FLAT_CLOUD_PEAK_SIGMA * noise
-  );
-}
-
 /** A straight piece of a bolt, a twig or a letter connects to a ridge that leaves its line. */
 function isBranch(streak: Streak, scene: StreakScene): boolean {
   if (streak.elongation > MAX_BRANCH_ELONGATION) return false;
@@ -212,6 +168,7 @@ function isBranch(streak: Streak, scene: StreakScene): boolean {
 const ARTIFACT_TESTS: ArtifactTest[] = [
   isDiffuse,
   isDistantCloud,
+  isAuroralRay,
   isOverexposedSky,
   isOutsideSky,
   isEdge,

@@ -1,9 +1,12 @@
 import type { PixelPoint } from '@nightdome/contracts';
+import type { FrameContext } from '../../analysis/frame-context.ts';
 import { convertFrameToPlanePx } from '../../luminance/luminance-plane.ts';
 import { getCurveLengthPx, getCurvePoint, getCurvePositionPx } from './curve.ts';
 import type { Streak } from './measure-streak.ts';
 import type { StreakScene } from './streak-scene.ts';
 
+/** A thinner crescent has under 2 % of the light of the full Moon. */
+const MIN_BRIGHT_MOON_FRACTION = 0.2;
 const MIN_SOURCE_RADIUS_DEG = 1;
 const MAX_LAMP_ALTITUDE_DEG = 15;
 /** Diffraction spikes and blooming begin within this many radii of their source's centre. */
@@ -17,6 +20,12 @@ const MAX_GLINT_COSINE = 0.4;
 
 interface GlareSource extends PixelPoint {
   majorRadiusPx: number;
+}
+
+export function isMoonBright({ moon }: FrameContext): boolean {
+  return (
+    moon !== null && moon.altitudeDeg > 0 && moon.illuminatedFraction >= MIN_BRIGHT_MOON_FRACTION
+  );
 }
 
 /** The Moon and lamps. A round saturated area that can be neither is a fireball's flare. */
@@ -73,6 +82,7 @@ export function isGlareSpike(streak: Streak, scene: StreakScene): boolean {
 /** A scratch on the dome glints where it runs along a circle around the source. */
 export function isDomeGlint(streak: Streak, scene: StreakScene): boolean {
   if (streak.lengthDeg > MAX_GLINT_LENGTH_DEG) return false;
+  if (scene.context.moon !== null && !isMoonBright(scene.context)) return false;
   return listGlareSources(scene).some((source) => {
     const { alongPx, acrossPx } = getSourceOffset(streak, source);
     const distancePx = Math.hypot(alongPx, acrossPx);

@@ -1,4 +1,4 @@
-import { isDomeGlint } from './glare.ts';
+import { isDomeGlint, isMoonBright } from './glare.ts';
 import type { Streak } from './measure-streak.ts';
 import { isOutsideSky } from './open-sky.ts';
 import type { StreakScene } from './streak-scene.ts';
@@ -8,9 +8,10 @@ const MAX_FOREGROUND_ALTITUDES_DEG = { calibrated: 18, approximate: 24 };
 const MAST_BASE_MARGIN_DEG = 3;
 /** Change of altitude divided by length. */
 const MIN_MAST_STEEPNESS = 0.85;
-/** Chance rows of stars and blemishes of the dome stay below both limits at once. */
+/** Chance rows of stars and blemishes of the dome stay below all three limits at once. */
 const MIN_TOTAL_SIGMA = 26;
 const MIN_ELONGATION = 6;
+const MIN_TAPER_EVIDENCE = 16;
 /** Anything on the dome is out of focus, and wider than this many star widths. */
 const MAX_WIDTH_RATIO = 1.6;
 const DISTINCT_ELONGATION = 12;
@@ -28,18 +29,19 @@ function isForeground(streak: Streak, scene: StreakScene): boolean {
 }
 
 function isIndistinct(
-  { totalSigma, elongation, widthPx, saturatedWidthPx }: Streak,
+  { totalSigma, elongation, widthPx, saturatedWidthPx, taper }: Streak,
   { context, starWidthPx }: StreakScene,
 ): boolean {
   if (elongation >= DISTINCT_ELONGATION) return false;
-  if (widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx)) return true;
+  const isWide = widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx);
   const isFaint = totalSigma < MIN_TOTAL_SIGMA;
   const isShort = elongation < MIN_ELONGATION;
   // With a site and a time, only cloud, dew or twilight prevents a calibration.
   const isSkyHidden =
     (context.lens === null && context.sun !== null) || (context.cloudPct ?? 0) > MAX_CLOUD_PCT;
-  const isDomeLit = context.moon !== null && context.moon.altitudeDeg > 0;
-  return (isFaint && (isShort || isSkyHidden || isDomeLit)) || (isShort && isSkyHidden);
+  const isDomeLit = isMoonBright(context);
+  if (isSkyHidden) return isFaint || isWide || isShort;
+  return isDomeLit ? isFaint || isWide : isFaint && isShort && taper.evidence < MIN_TAPER_EVIDENCE;
 }
 
 /** For a lone frame, in which nothing shows whether a line has always been there. */

@@ -29,12 +29,17 @@ export interface StreakScene {
   stack: PeakStack | null;
   ridges: RidgeMap;
   saturatedAreas: SaturatedArea[];
+  hasAurora: boolean;
   minNoise: number;
   /** Width of a point source in `plane`. */
   starWidthPx: number;
 }
 
-export function createStreakScene(context: FrameContext, geometry: SkyGeometry): StreakScene {
+export function createStreakScene(
+  context: FrameContext,
+  geometry: SkyGeometry,
+  hasAurora: boolean,
+): StreakScene {
   const { input, stars, skyMask } = context;
   const plane = input.peakStack ? createLuminancePlane(input.peakStack.maximum) : context.plane;
   const is8Bit = input.frame.pixels.BYTES_PER_ELEMENT === 1;
@@ -48,6 +53,7 @@ export function createStreakScene(context: FrameContext, geometry: SkyGeometry):
     stack: input.peakStack && input.peakStack.subframeStartsMs.length > 1 ? input.peakStack : null,
     ridges: createRidgeMap(plane, skyMask, minNoise),
     saturatedAreas: findSaturatedAreas(plane),
+    hasAurora,
     minNoise,
     starWidthPx: clampValue(
       measuredWidthPx || DEFAULT_STAR_WIDTH_PX,

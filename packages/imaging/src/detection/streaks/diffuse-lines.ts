@@ -1,0 +1,81 @@
+import { getMedian } from '../series.ts';
+import type { Streak } from './measure-streak.ts';
+import { SATURATION_LEVEL } from './saturated-areas.ts';
+import type { StreakScene } from './streak-scene.ts';
+
+const MAX_CLEAR_CLOUD_PCT = 2;
+/** In star widths. The tone curve and a wake widen a bright streak. */
+const MAX_WIDTH_RATIO = 2.3;
+const MAX_WIDTH_RATIO_AMONG_CLOUDS = 1.4;
+/** Error of a width ratio at a total signal-to-noise ratio of 1. */
+const WIDTH_RATIO_ERROR = 4;
+const MIN_CLOUD_WIDTH_DEG = 0.6;
+const MAX_FLAT_CLOUD_ALTITUDE_DEG = 38;
+/** Change of altitude divided by length. */
+const MAX_FLAT_CLOUD_STEEPNESS = 0.45;
+const MIN_FLAT_CLOUD_WIDTH_RATIO = 1.4;
+/** Lower cloud may be as thin as a star, and does not count towards `cloudPct`. */
+const MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG = 22;
+const MIN_RAY_WIDTH_RATIO = 1.5;
+const MAX_FAINT_RAY_TOTAL_SIGMA = 26;
+const MAX_SATURATED_RAY_ELONGATION = 5;
+const MAX_FIREBALL_WIDTH_DEG = 10;
+const MAX_FIREBALL_FLANK_LEVEL = 0.85 * SATURATION_LEVEL;
+
+function getBrighterFlankLevel({ brightSections }: Streak): number {
+  return getMedian(
+    brightSections.map(({ leftLevel, rightLevel }) => Math.max(leftLevel, rightLevel)),
+  );
+}
+
+/** A wisp of cloud is not twice as bright as the sky beside it. */
+function canBeCloud(streak: Streak, { context }: StreakScene): boolean {
+  return (
+    (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT &&
+    streak.peak < getBrighterFlankLevel(streak)
+  );
+}
+
+/** Cloud wisps, contrails, auroral rays and anything on the dome are wider than a point source. */
+export function isDiffuse(streak: Streak, scene: StreakScene): boolean {
+  const { widthPx, saturatedWidthPx, totalSigma } = streak;
+  const widthRatio = widthPx / (scene.starWidthPx + saturatedWidthPx);
+  if (widthRatio > MAX_WIDTH_RATIO) return true;
+  return (
+    widthRatio > MAX_WIDTH_RATIO_AMONG_CLOUDS + WIDTH_RATIO_ERROR / totalSigma &&
+    widthPx > MIN_CLOUD_WIDTH_DEG * scene.geometry.planePxPerDeg &&
+    canBeCloud(streak, scene)
+  );
+}
+
+/** Perspective flattens distant cloud into thin lines that run parallel to the horizon. */
+export function isDistantCloud(streak: Streak, scene: StreakScene): boolean {
+  const { minAltitudeDeg, maxAltitudeDeg, lengthDeg, widthPx, peak } = streak;
+  const isWide = widthPx > MIN_FLAT_CLOUD_WIDTH_RATIO * scene.starWidthPx;
+  const isCloudy = canBeCloud(streak, scene);
+  return (
+    minAltitudeDeg < MAX_FLAT_CLOUD_ALTITUDE_DEG &&
+    maxAltitudeDeg - minAltitudeDeg < MAX_FLAT_CLOUD_STEEPNESS * lengthDeg &&
+    (minAltitudeDeg < MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG
+      ? isWide || isCloudy
+      : isWide && isCloudy) &&
+    peak < getBrighterFlankLevel(streak)
+  );
+}
+
+/** Auroral rays are straight, tapered and brief, so only a sharp, clear streak counts among them. */
+export function isAuroralRay(
+  { widthPx, saturatedWidthPx, elongation, totalSigma }: Streak,
+  { hasAurora, starWidthPx }: StreakScene,
+): boolean {
+  if (!hasAurora) return false;
+  if (saturatedWidthPx > 0) return elongation < MAX_SATURATED_RAY_ELONGATION;
+  return widthPx > MIN_RAY_WIDTH_RATIO * starWidthPx || totalSigma < MAX_FAINT_RAY_TOTAL_SIGMA;
+}
+
+/** Twilight, aurora and moonlit cloud also saturate, but fade slowly to both sides. */
+export function isOverexposedSky(streak: Streak, { geometry }: StreakScene): boolean {
+  const { saturatedWidthPx } = streak;
+  if (saturatedWidthPx > MAX_FIREBALL_WIDTH_DEG * geometry.planePxPerDeg) return true;
+  return saturatedWidthPx > 0 && getBrighterFlankLevel(streak) > MAX_FIREBALL_FLANK_LEVEL;
+}
