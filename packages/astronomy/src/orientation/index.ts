@@ -1,1 +1,4 @@
-export {};
+export * from './declination.ts';
+export * from './device-orientation.ts';
+export * from './pinhole-camera.ts';
+export { getRotationAngleDeg } from './quaternion.ts';
