@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row.tsx';
-import { Stack } from '../../components/Stack.tsx';
-import { Text } from '../../components/Text.tsx';
-import { formatAzimuth, formatDegrees, formatDistance } from '../../format/quantities.ts';
+import { DirectionReadout } from '../../components/sky/DirectionReadout.tsx';
+import { formatDistance } from '../../format/quantities.ts';
 import { useUnits } from '../../hooks/useUnits.ts';
 import { formatMagnitude, joinDetails } from './format-satellite.ts';
 import type { OverheadPosition } from './overhead-positions.ts';
@@ -20,18 +18,7 @@ export function OverheadRow({ position }: { position: OverheadPosition }): React
         formatMagnitude(position.mag),
         formatDistance(position.rangeKm, units),
       )}
-      trailing={
-        <Stack gap="xxs" align="flex-end">
-          <Text variant="label" style={styles.figure}>
-            {t('satellites.overhead.elevation', { angle: formatDegrees(position.altitudeDeg) })}
-          </Text>
-          <Text variant="caption" style={styles.figure}>
-            {formatAzimuth(position.azimuthDeg)}
-          </Text>
-        </Stack>
-      }
+      trailing={<DirectionReadout {...position} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });

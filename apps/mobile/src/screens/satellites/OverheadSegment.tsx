@@ -63,7 +63,7 @@ export function OverheadSegment({
   return (
     <>
       <Card>
-        <OverheadChart positions={positions} />
+        <OverheadChart camera={camera} overview={overview} nowMs={nowMs} />
         <Text variant="caption" isCentered>
           {isDaylight
             ? t('satellites.overhead.daylight')

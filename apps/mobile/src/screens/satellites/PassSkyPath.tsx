@@ -1,20 +1,24 @@
-import { DEGREES_PER_RADIAN } from '@nightdome/astronomy';
+import { convertHorizontalToEnu, DEGREES_PER_RADIAN } from '@nightdome/astronomy';
 import type { VisiblePass } from '@nightdome/contracts';
 import { curveCatmullRom, line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
+import { createChartProjection } from '../../components/sky/sky-projection.ts';
+import { SkyDome } from '../../components/sky/SkyDome.tsx';
 import { formatCompassPoint } from '../../format/quantities.ts';
 import { useTheme } from '../../theme/useTheme.ts';
-import { projectToDome, SkyDome } from './SkyDome.tsx';
 
-const DOME_SIZE = 84;
+const PROJECTION = createChartProjection({ width: 84, height: 84 });
 const ARROWHEAD_PATH = 'M2 0L-5 -4L-5 4Z';
 
 export function PassSkyPath({ skyPath }: Pick<VisiblePass, 'skyPath'>): ReactNode {
   const { t } = useTranslation();
   const color = useTheme().colors.sky.satellite;
-  const points = skyPath.map((point) => ({ ...point, ...projectToDome(point, DOME_SIZE) }));
+  const points = skyPath.map((point) => ({
+    ...point,
+    ...PROJECTION.projectDirection(convertHorizontalToEnu(point)),
+  }));
   const buildPath = line<(typeof points)[number]>(
     ({ x }) => x,
     ({ y }) => y,
@@ -28,7 +32,7 @@ export function PassSkyPath({ skyPath }: Pick<VisiblePass, 'skyPath'>): ReactNod
     to: formatCompassPoint(last.azimuthDeg),
   });
   return (
-    <SkyDome size={DOME_SIZE} label={label}>
+    <SkyDome projection={PROJECTION} scene={{ hasCompass: true }} label={label}>
       <Path
         d={wholePath}
         fill="none"

@@ -1,0 +1,99 @@
+import { type Camera, SECOND_MS } from '@nightdome/contracts';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../../components/Card.tsx';
+import { Row } from '../../../components/Row.tsx';
+import { LayerChips } from '../../../components/sky/LayerChips.tsx';
+import { listNamedObjects, type SkyObject } from '../../../components/sky/sky-scene.ts';
+import { Stack } from '../../../components/Stack.tsx';
+import { Text } from '../../../components/Text.tsx';
+import { useIsDesktop } from '../../../hooks/useIsDesktop.ts';
+import { useNowMs } from '../../../hooks/useNowMs.ts';
+import { ObjectLists } from '../ObjectLists.tsx';
+import { ObjectRow } from '../ObjectRow.tsx';
+import { SKY_VIEW_LAYERS, useSkyScene, useSkyViewLayers } from '../useSkyScene.ts';
+import { SkyChart } from './SkyChart.tsx';
+
+const MAX_STAR_MAGNITUDE = 6;
+/** Leaves the identified object visible below the chart. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.7;
+
+interface ChartViewProps {
+  camera: Camera;
+  accessory: ReactNode;
+  onOpenEvent: (meteor: SkyObject) => void;
+}
+
+export function ChartView({ camera, accessory, onOpenEvent }: ChartViewProps): ReactNode {
+  const { t } = useTranslation();
+  const isDesktop = useIsDesktop();
+  const windowSize = useWindowDimensions();
+  const nowMs = useNowMs(SECOND_MS);
+  const [layers, setLayers] = useSkyViewLayers();
+  const { scene, celestialTimeMs, areOverflightsUnavailable } = useSkyScene({
+    camera,
+    site: camera,
+    nowMs,
+    maxStarMagnitude: MAX_STAR_MAGNITUDE,
+  });
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectObject = useCallback(
+    (object: SkyObject | undefined) => setSelectedId(object?.id),
+    [],
+  );
+  const selected = listNamedObjects(scene).find(({ id }) => id === selectedId);
+  const height = Math.min(windowSize.width, windowSize.height * MAX_WINDOW_HEIGHT_FRACTION);
+
+  return (
+    <Stack gap="lg" direction={isDesktop ? 'row' : 'column'} align="stretch">
+      <Stack gap="lg" isFlexible={isDesktop}>
+        <Card style={styles.card}>
+          <View style={{ height }}>
+            <SkyChart
+              camera={camera}
+              scene={scene}
+              timeMs={celestialTimeMs}
+              selected={selected}
+              onSelect={selectObject}
+              accessory={accessory}
+            />
+          </View>
+          <View role="group" aria-label={t('skyView.selection')}>
+            {selected ? (
+              <ObjectRow
+                camera={camera}
+                object={selected}
+                onPress={selected.kind === 'meteor' ? onOpenEvent : undefined}
+              />
+            ) : (
+              <Row
+                icon="gesture-tap"
+                tone="neutral"
+                title={t('skyView.hintTitle')}
+                caption={t('skyView.hintMessage')}
+              />
+            )}
+          </View>
+        </Card>
+        <LayerChips layers={SKY_VIEW_LAYERS} enabledLayers={layers} onChange={setLayers} />
+        {areOverflightsUnavailable && (
+          <Text variant="caption">{t('skyView.overflightsUnavailable')}</Text>
+        )}
+      </Stack>
+      <Stack gap="lg" style={isDesktop && styles.sideColumn}>
+        <ObjectLists
+          camera={camera}
+          scene={scene}
+          onSelect={selectObject}
+          onOpenEvent={onOpenEvent}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  sideColumn: { width: '34%', minWidth: 320 },
+});
