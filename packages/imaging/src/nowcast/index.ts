@@ -1,1 +1,3 @@
-export {};
+export * from './apply-nowcast.ts';
+export * from './cloud-history.ts';
+export * from './forecast-cloud.ts';

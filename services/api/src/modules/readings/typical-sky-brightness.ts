@@ -1,8 +1,24 @@
+import { median } from 'd3-array';
+import { desc } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { roundValue } from './aggregate.ts';
+import { matchPhotometricHours } from './dark-hours.ts';
+import { hourlyRollups } from './tables.ts';
 
+/** Spans several nights, so that neither haze nor the Milky Way overhead decides the value. */
+const SAMPLE_HOUR_COUNT = 60;
+
+/** Median mag/arcsec² of the camera's newest clear, moonless hours; null before the first one. */
 export function findTypicalSkyBrightness(
-  _context: ServerContext,
-  _cameraId: string,
+  { database }: ServerContext,
+  cameraId: string,
 ): number | null {
-  return null;
+  const hours = database
+    .select({ skyBrightness: hourlyRollups.skyBrightness })
+    .from(hourlyRollups)
+    .where(matchPhotometricHours(cameraId))
+    .orderBy(desc(hourlyRollups.nightDate))
+    .limit(SAMPLE_HOUR_COUNT)
+    .all();
+  return roundValue(median(hours, ({ skyBrightness }) => skyBrightness));
 }

@@ -1,1 +1,3 @@
-export const weatherTasks = {};
+import { forecastCloud } from '@nightdome/imaging';
+
+export const weatherTasks = { forecastCloud };
