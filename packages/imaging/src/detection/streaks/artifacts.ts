@@ -1,13 +1,7 @@
 import { mean, sum } from 'd3-array';
 import { dilateSeries, erodeSeries, getMedian, getQuantile } from '../series.ts';
 import { type CrossSection, getFlankLevel, samplePlane } from './cross-section.ts';
-import {
-  fitCurve,
-  getCurveLengthPx,
-  getCurvePoint,
-  getCurvePositionPx,
-  listCurvePoints,
-} from './curve.ts';
+import { fitCurve, getCurveLengthPx, getCurvePoint, getCurvePositionPx } from './curve.ts';
 import { isAuroralRay, isDiffuse, isDistantCloud, isOverexposedSky } from './diffuse-lines.ts';
 import { isGlareSpike } from './glare.ts';
 import type { Streak } from './measure-streak.ts';

@@ -4,7 +4,7 @@ import { getMedian } from '../series.ts';
 import { measureCrossSections } from './cross-section.ts';
 import { getCurveLengthPx } from './curve.ts';
 import { getArcDeviationDeg } from './great-circle.ts';
-import { measureFlankNoise, measureLightCurve, type Streak } from './measure-streak.ts';
+import { measureFlankNoise, measureLightCurve, type FittedStreak } from './measure-streak.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { findStrobePeriodPx } from './strobe.ts';
 import type { SubframeTiming } from './subframe-timing.ts';
@@ -50,7 +50,7 @@ const SATELLITE: StreakClass = { type: 'satellite', confidence: 0.6, isCertainMe
 
 function hasStrobe(
   { context, starWidthPx }: StreakScene,
-  { curve }: Streak,
+  { curve }: FittedStreak,
   timing: SubframeTiming | null,
 ): boolean {
   // The maximum of a stack dips at each subframe boundary, so the mean is examined.
@@ -66,7 +66,7 @@ function hasStrobe(
 
 function isGreatCircle(
   { context, geometry }: StreakScene,
-  { directions, lengthDeg }: Streak,
+  { directions, lengthDeg }: FittedStreak,
 ): boolean {
   const maxBendRatio = context.lens ? MAX_BEND_RATIOS.calibrated : MAX_BEND_RATIOS.approximate;
   return (
@@ -78,7 +78,7 @@ function isGreatCircle(
 /** Null when the streak's duration allows both a meteor and an overflight. */
 function classifyBySpeed(
   { stack }: StreakScene,
-  { lengthDeg }: Streak,
+  { lengthDeg }: FittedStreak,
   timing: SubframeTiming | null,
 ): StreakClass | null {
   if (!stack || !timing) return null;
@@ -100,7 +100,10 @@ export function isTapered({ evidence, startRampFraction, endRampFraction }: Tape
 }
 
 /** Whether a short exposure explains the length, and the taper is too weak to overrule that. */
-function isShortSatelliteTrail({ context }: StreakScene, { lengthDeg, taper }: Streak): boolean {
+function isShortSatelliteTrail(
+  { context }: StreakScene,
+  { lengthDeg, taper }: FittedStreak,
+): boolean {
   const { exposureMs } = context.input;
   return (
     exposureMs !== null &&
@@ -113,7 +116,7 @@ function isShortSatelliteTrail({ context }: StreakScene, { lengthDeg, taper }: S
 /** Where no satellite is sunlit, a faint streak only needs to fade from one end to the other. */
 function isFadingInShadow(
   { context: { sun } }: StreakScene,
-  { curve, sections, lightCurve, peak, noise }: Streak,
+  { curve, sections, lightCurve, peak, noise }: FittedStreak,
 ): boolean {
   if (sun === null || sun.altitudeDeg > MIN_SATELLITE_SUN_ALTITUDE_DEG) return false;
   const values = lightCurve.filter((_value, index) => {
@@ -126,7 +129,7 @@ function isFadingInShadow(
   return peak <= MAX_FAINT_PEAK_SIGMA * noise && fade >= MIN_FADE_SIGMA * fadeError;
 }
 
-function classifyByShape(scene: StreakScene, streak: Streak): StreakClass {
+function classifyByShape(scene: StreakScene, streak: FittedStreak): StreakClass {
   const { starWidthPx } = scene;
   if (streak.lengthDeg > MAX_METEOR_LENGTH_DEG) return SATELLITE;
   if (streak.saturatedWidthPx >= MIN_FIREBALL_WIDTH_RATIO * starWidthPx) return CERTAIN_METEOR;
@@ -144,7 +147,7 @@ function classifyByShape(scene: StreakScene, streak: Streak): StreakClass {
 /** A streak is a meteor only with positive evidence. Null for one that is too short to judge. */
 export function classifyStreak(
   scene: StreakScene,
-  streak: Streak,
+  streak: FittedStreak,
   timing: SubframeTiming | null,
 ): StreakClass | null {
   if (hasStrobe(scene, streak, timing)) return AIRCRAFT;

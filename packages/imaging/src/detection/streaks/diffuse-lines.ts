@@ -1,9 +1,19 @@
+import type { FrameContext } from '../../analysis/frame-context.ts';
 import { getMedian } from '../series.ts';
+import { samplePlane } from './cross-section.ts';
+import { isMoonBright } from './glare.ts';
 import type { Streak } from './measure-streak.ts';
+import type { StreakSeed } from './ridge-map.ts';
 import { SATURATION_LEVEL } from './saturated-areas.ts';
 import type { StreakScene } from './streak-scene.ts';
 
+const SEED_POSITIONS_PX = [-3, 0, 3];
+const SEED_FLANK_OFFSET_PX = 4;
+const MAX_SEED_CONTRAST_GROWTH = 1.5;
 const MAX_CLEAR_CLOUD_PCT = 2;
+const MIN_CLOUD_LAYER_PCT = 20;
+/** Brightness of a wisp of cloud above the sky, divided by that of the sky. */
+const MAX_CLOUD_CONTRASTS = { moonless: 1, moonlit: 2 };
 /** In star widths. The tone curve and a wake widen a bright streak. */
 const MAX_WIDTH_RATIO = 2.3;
 const MAX_WIDTH_RATIO_AMONG_CLOUDS = 1.4;
@@ -14,8 +24,10 @@ const MAX_FLAT_CLOUD_ALTITUDE_DEG = 38;
 /** Change of altitude divided by length. */
 const MAX_FLAT_CLOUD_STEEPNESS = 0.45;
 const MIN_FLAT_CLOUD_WIDTH_RATIO = 1.4;
-/** Lower cloud may be as thin as a star, and does not count towards `cloudPct`. */
-const MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG = 22;
+/** Lower cloud may be as thin as a star. */
+const MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG = 30;
+/** Lower cloud hardly counts towards `cloudPct`. */
+const MAX_UNMEASURED_CLOUD_ALTITUDE_DEG = 22;
 const MIN_RAY_WIDTH_RATIO = 1.5;
 const MAX_FAINT_RAY_TOTAL_SIGMA = 26;
 const MAX_SATURATED_RAY_ELONGATION = 5;
@@ -28,11 +40,37 @@ function getBrighterFlankLevel({ brightSections }: Streak): number {
   );
 }
 
-/** A wisp of cloud is not twice as bright as the sky beside it. */
+function hasCloudContrast(streak: Streak, context: FrameContext): boolean {
+  const maxContrast = MAX_CLOUD_CONTRASTS[isMoonBright(context) ? 'moonlit' : 'moonless'];
+  return streak.peak < maxContrast * getBrighterFlankLevel(streak);
+}
+
 function canBeCloud(streak: Streak, { context }: StreakScene): boolean {
+  return (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT && hasCloudContrast(streak, context);
+}
+
+/** A cheap test before tracing: the crest of a cloud keeps falling beyond a streak's flanks. */
+export function isBroadSeed({ plane }: StreakScene, { x, y, angleRad }: StreakSeed): boolean {
+  const cosine = Math.cos(angleRad);
+  const sine = Math.sin(angleRad);
+  const getLevel = (acrossPx: number): number => {
+    let sum = 0;
+    for (const alongPx of SEED_POSITIONS_PX) {
+      sum += samplePlane(
+        plane,
+        x + alongPx * cosine - acrossPx * sine,
+        y + alongPx * sine + acrossPx * cosine,
+      );
+    }
+    return sum / SEED_POSITIONS_PX.length;
+  };
+  const centerLevel = getLevel(0);
+  const getContrast = (offsetPx: number): number =>
+    centerLevel - (getLevel(offsetPx) + getLevel(-offsetPx)) / 2;
   return (
-    (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT &&
-    streak.peak < getBrighterFlankLevel(streak)
+    centerLevel < SATURATION_LEVEL &&
+    getContrast(2 * SEED_FLANK_OFFSET_PX) >
+      MAX_SEED_CONTRAST_GROWTH * getContrast(SEED_FLANK_OFFSET_PX)
   );
 }
 
@@ -50,16 +88,20 @@ export function isDiffuse(streak: Streak, scene: StreakScene): boolean {
 
 /** Perspective flattens distant cloud into thin lines that run parallel to the horizon. */
 export function isDistantCloud(streak: Streak, scene: StreakScene): boolean {
-  const { minAltitudeDeg, maxAltitudeDeg, lengthDeg, widthPx, peak } = streak;
+  const { minAltitudeDeg, maxAltitudeDeg, lengthDeg, widthPx } = streak;
   const isWide = widthPx > MIN_FLAT_CLOUD_WIDTH_RATIO * scene.starWidthPx;
   const isCloudy = canBeCloud(streak, scene);
+  const hasCloudLayer = (scene.context.cloudPct ?? 0) >= MIN_CLOUD_LAYER_PCT;
+  const isUnresolved =
+    isCloudy &&
+    minAltitudeDeg <
+      (hasCloudLayer ? MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG : MAX_UNMEASURED_CLOUD_ALTITUDE_DEG);
   return (
     minAltitudeDeg < MAX_FLAT_CLOUD_ALTITUDE_DEG &&
     maxAltitudeDeg - minAltitudeDeg < MAX_FLAT_CLOUD_STEEPNESS * lengthDeg &&
-    (minAltitudeDeg < MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG
-      ? isWide || isCloudy
-      : isWide && isCloudy) &&
-    peak < getBrighterFlankLevel(streak)
+    (isWide || isUnresolved) &&
+    (isCloudy || minAltitudeDeg < MAX_UNMEASURED_CLOUD_ALTITUDE_DEG) &&
+    hasCloudContrast(streak, scene.context)
   );
 }
 

@@ -8,16 +8,19 @@ import {
   getCurvePoint,
   listCurvePoints,
 } from './curve.ts';
+import { isBroadSeed } from './diffuse-lines.ts';
 import { getArcMiddle, joinArcs } from './great-circle.ts';
-import { measureStreak, type Streak } from './measure-streak.ts';
+import { type FittedStreak, measureStreak, type Streak } from './measure-streak.ts';
 import { isOpenSky } from './open-sky.ts';
 import { findRidgeSeeds, isStaticRidge, type RidgeMap, type StreakSeed } from './ridge-map.ts';
 import { isLikelyStatic } from './static-lines.ts';
 import type { StreakScene } from './streak-scene.ts';
+import { fitTaper } from './taper.ts';
 import { fitCenterLine, measureCentroids, traceCurve } from './trace-curve.ts';
 
 /** Bounds the time for a frame full of text, branches or raindrops. */
 const MAX_TRACE_COUNT = 400;
+const SEED_SAMPLE_COUNT = 7;
 const MAX_STREAK_COUNT = 40;
 /** Coma, trailing and close pairs elongate stars by less than either length. */
 const MIN_LENGTH_DEG = 1.5;
@@ -119,10 +122,10 @@ function isInCrowd(streak: Streak, lines: readonly Streak[]): boolean {
 }
 
 /** The trails in `scene` that are not also in the frame of `previousRidges`. */
-export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null): Streak[] {
+export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null): FittedStreak[] {
   const minLengthPx = Math.max(MIN_LENGTH_PX, MIN_LENGTH_DEG * scene.geometry.planePxPerDeg);
-  const isStatic = (curve: Curve): boolean =>
-    previousRidges !== null && isStaticRidge(listCurvePoints(curve), scene.ridges, previousRidges);
+  const isStatic = (points: readonly PixelPoint[]): boolean =>
+    previousRidges !== null && isStaticRidge(points, scene.ridges, previousRidges);
   const traced = new CoverageGrid(scene.ridges);
   const accepted = new CoverageGrid(scene.ridges);
   const lines: Streak[] = [];
@@ -131,12 +134,15 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
   for (const seed of listSeeds(scene)) {
     if (traceCount === MAX_TRACE_COUNT || streaks.length === MAX_STREAK_COUNT) break;
     if (traced.hasPoint(seed) || accepted.hasPoint(seed)) continue;
-    if (!isOpenSky(scene, seed) || isStatic(createSeedCurve(seed))) continue;
+    if (!isOpenSky(scene, seed)) continue;
+    if (isStatic(listCurvePoints(createSeedCurve(seed), SEED_SAMPLE_COUNT))) continue;
+    if (isBroadSeed(scene, seed)) continue;
     traceCount++;
     const curve = traceCurve(scene, seed);
     traced.addCurve(curve);
-    if (getCurveLengthPx(curve) < minLengthPx || isStatic(curve)) continue;
+    if (getCurveLengthPx(curve) < minLengthPx) continue;
     const points = listCurvePoints(curve);
+    if (isStatic(points)) continue;
     if (points.filter((point) => accepted.hasPoint(point)).length > points.length / 2) continue;
     const streak = measureStreak(scene, curve);
     if (!isContinuousLine(streak, scene)) continue;
@@ -146,7 +152,11 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     streaks = insertStreak(scene, streaks, streak);
   }
   const isMotionKnown = previousRidges !== null || scene.stack !== null;
-  return streaks.filter(
-    (streak) => !isInCrowd(streak, lines) && (isMotionKnown || !isLikelyStatic(streak, scene)),
-  );
+  return streaks
+    .filter((streak) => !isInCrowd(streak, lines))
+    .map((streak) => ({
+      ...streak,
+      taper: fitTaper(streak, scene.starWidthPx, scene.geometry.planePxPerDeg),
+    }))
+    .filter((streak) => isMotionKnown || !isLikelyStatic(streak, scene));
 }

@@ -1,7 +1,10 @@
 import { SECOND_MS } from '@nightdome/contracts';
 import type { FrameInput } from '../../analysis/types.ts';
+import { PLANE_UNITS_PER_8_BIT_LEVEL } from '../../luminance/luminance-plane.ts';
+import { linearizeLevel } from '../../luminance/tone-curve.ts';
 import { getQuantile } from '../series.ts';
 import type { StreakClass } from './classify-streak.ts';
+import { type CrossSection, getFlankLevel } from './cross-section.ts';
 import { getCurveLengthPx } from './curve.ts';
 import { getArcMiddle } from './great-circle.ts';
 import type { Streak } from './measure-streak.ts';
@@ -12,7 +15,18 @@ import type { SubframeTiming } from './subframe-timing.ts';
 const TYPICAL_METEOR_SPEED_DEG_S = 15;
 /** Night exposures of all-sky cameras mostly lie within a factor of two, or 0.75 mag, of this. */
 const TYPICAL_EXPOSURE_MS = 30 * SECOND_MS;
+const TYPICAL_STAR_CONTRAST = 10 * PLANE_UNITS_PER_8_BIT_LEVEL;
 const PEAK_FLUX_QUANTILE = 0.9;
+
+/** The factor by which sRGB compresses the light of `section` more than that of a typical star. */
+function getToneCompression(section: CrossSection): number {
+  const skyLevel = getFlankLevel(section);
+  const getSlope = (contrast: number): number =>
+    (linearizeLevel(skyLevel + contrast, 'srgb') - linearizeLevel(skyLevel, 'srgb')) / contrast;
+  // The mean level of a Gaussian profile, weighted by its light, is 1/√2 of its peak.
+  const contrast = (section.centerLevel - skyLevel) * Math.SQRT1_2;
+  return getSlope(Math.max(TYPICAL_STAR_CONTRAST, contrast)) / getSlope(TYPICAL_STAR_CONTRAST);
+}
 
 function estimateExposureMs({ exposureWindow }: FrameInput): number {
   const windowMs = exposureWindow ? exposureWindow.endMs - exposureWindow.startMs : 0;
@@ -50,7 +64,11 @@ export function estimateMagnitude(
   if (zeroPointMag === null) return null;
   const exposureMs = input.exposureMs || estimateExposureMs(input);
   const fluxPerPx = getQuantile(
-    streak.brightSections.map(({ flux }) => flux),
+    streak.brightSections.map(
+      (section) =>
+        section.flux *
+        (input.frame.pixels.BYTES_PER_ELEMENT === 1 ? getToneCompression(section) : 1),
+    ),
     PEAK_FLUX_QUANTILE,
   );
   const pathPx =

@@ -9,7 +9,7 @@ import { applyMedianFilter, getMedian, getQuantile } from '../series.ts';
 import { type CrossSection, getFlankLevel, measureCrossSections } from './cross-section.ts';
 import { type Curve, getCurveLengthPx, listCurvePoints } from './curve.ts';
 import type { StreakScene } from './streak-scene.ts';
-import { fitTaper, type TaperFit } from './taper.ts';
+import type { TaperFit } from './taper.ts';
 
 /** The light curve continues this far beyond the traced ends, to show how the streak ends. */
 const MIN_MARGIN_PX = 6;
@@ -54,8 +54,11 @@ export interface Streak {
   elongation: number;
   /** Width of the saturated core where it is widest, apart from short flares. */
   saturatedWidthPx: number;
-  /** Fitted on first use, since most candidates fail a cheaper test. */
-  readonly taper: TaperFit;
+}
+
+/** A streak that has passed the cheap tests, with the costly fit of its light curve. */
+export interface FittedStreak extends Streak {
+  taper: TaperFit;
 }
 
 export function measureFlankNoise(sections: readonly CrossSection[]): number {
@@ -142,11 +145,8 @@ export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
     ),
   );
   const altitudesDeg = directions.map((direction) => convertEnuToHorizontal(direction).altitudeDeg);
-  let taper: TaperFit | undefined;
+
   return {
-    get taper() {
-      return (taper ??= fitTaper(this, starWidthPx, geometry.planePxPerDeg));
-    },
     curve,
     directions,
     lengthDeg: sum(pairs(directions, getSeparationDeg)),

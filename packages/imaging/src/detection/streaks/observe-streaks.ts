@@ -11,7 +11,7 @@ import { classifyStreak, isTapered, type StreakClass } from './classify-streak.t
 import { getCurvePoint, listCurvePoints, listCurvePositions } from './curve.ts';
 import { findStreaks } from './find-streaks.ts';
 import { estimateMagnitude } from './magnitude.ts';
-import type { Streak } from './measure-streak.ts';
+import type { FittedStreak } from './measure-streak.ts';
 import type { RidgeMap } from './ridge-map.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { measureSubframeTiming, type SubframeTiming } from './subframe-timing.ts';
@@ -45,7 +45,7 @@ export interface StreakObservation {
 /** Points in the order of motion. Only those at a subframe boundary have a time. */
 function createTrack(
   { context, geometry }: StreakScene,
-  { curve }: Streak,
+  { curve }: FittedStreak,
   timing: SubframeTiming | null,
   startMs: number,
 ): TrackPoint[] {
@@ -71,7 +71,7 @@ function createTrack(
 
 function createObservation(
   scene: StreakScene,
-  streak: Streak,
+  streak: FittedStreak,
   streakClass: StreakClass,
   timing: SubframeTiming | null,
 ): StreakObservation {

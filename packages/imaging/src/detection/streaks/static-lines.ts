@@ -1,5 +1,5 @@
 import { isDomeGlint, isMoonBright } from './glare.ts';
-import type { Streak } from './measure-streak.ts';
+import type { FittedStreak } from './measure-streak.ts';
 import { isOutsideSky } from './open-sky.ts';
 import type { StreakScene } from './streak-scene.ts';
 
@@ -17,7 +17,7 @@ const MAX_WIDTH_RATIO = 1.6;
 const DISTINCT_ELONGATION = 12;
 const MAX_CLOUD_PCT = 70;
 
-function isForeground(streak: Streak, scene: StreakScene): boolean {
+function isForeground(streak: FittedStreak, scene: StreakScene): boolean {
   const maxAltitudeDeg =
     MAX_FOREGROUND_ALTITUDES_DEG[scene.context.lens ? 'calibrated' : 'approximate'];
   const { minAltitudeDeg: baseDeg, maxAltitudeDeg: topDeg } = streak;
@@ -29,10 +29,9 @@ function isForeground(streak: Streak, scene: StreakScene): boolean {
 }
 
 function isIndistinct(
-  { totalSigma, elongation, widthPx, saturatedWidthPx, taper }: Streak,
+  { totalSigma, elongation, widthPx, saturatedWidthPx, taper }: FittedStreak,
   { context, starWidthPx }: StreakScene,
 ): boolean {
-  if (elongation >= DISTINCT_ELONGATION) return false;
   const isWide = widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx);
   const isFaint = totalSigma < MIN_TOTAL_SIGMA;
   const isShort = elongation < MIN_ELONGATION;
@@ -40,11 +39,13 @@ function isIndistinct(
   const isSkyHidden =
     (context.lens === null && context.sun !== null) || (context.cloudPct ?? 0) > MAX_CLOUD_PCT;
   const isDomeLit = isMoonBright(context);
-  if (isSkyHidden) return isFaint || isWide || isShort;
+  if (isSkyHidden && isWide && saturatedWidthPx === 0) return true;
+  if (elongation >= DISTINCT_ELONGATION) return false;
+  if (isSkyHidden) return isFaint || isShort;
   return isDomeLit ? isFaint || isWide : isFaint && isShort && taper.evidence < MIN_TAPER_EVIDENCE;
 }
 
 /** For a lone frame, in which nothing shows whether a line has always been there. */
-export function isLikelyStatic(streak: Streak, scene: StreakScene): boolean {
+export function isLikelyStatic(streak: FittedStreak, scene: StreakScene): boolean {
   return isIndistinct(streak, scene) || isForeground(streak, scene) || isDomeGlint(streak, scene);
 }

@@ -5,6 +5,8 @@ const MIN_LENGTH_PX = 24;
 const WINDOW_LENGTH_PX = 48;
 const MIN_PERIODIC_WINDOW_FRACTION = 0.25;
 const MIN_CYCLE_COUNT = 3;
+/** Two or three stars on a streak also repeat. */
+const MIN_BEAD_COUNT = 4;
 const MAX_PERIOD_PX = 80;
 /** Shifted by one period, a light curve differs from itself by at most this share of the worst. */
 const MAX_PERIOD_DIFFERENCE_RATIO = 0.6;
@@ -17,6 +19,22 @@ function getMeanDifference(values: readonly number[], lag: number): number {
   for (let index = lag; index < values.length; index++)
     sum += Math.abs(values[index] - values[index - lag]);
   return sum / (values.length - lag);
+}
+
+/** The number of peaks that dips of at least `minDepth` separate. */
+function countBeads(values: readonly number[], minDepth: number): number {
+  let beadCount = 1;
+  let direction = 1;
+  let extremum = values[0];
+  for (const value of values) {
+    const change = direction * (value - extremum);
+    if (change <= -minDepth) {
+      direction = -direction;
+      if (direction > 0) beadCount++;
+    }
+    if (change > 0 || change <= -minDepth) extremum = value;
+  }
+  return beadCount;
 }
 
 function findPeriodPx(lightCurve: readonly number[], noise: number): number | null {
@@ -32,7 +50,8 @@ function findPeriodPx(lightCurve: readonly number[], noise: number): number | nu
     modulation = Math.max(modulation, difference);
     const isRepeating =
       modulation >= minModulation && difference <= MAX_PERIOD_DIFFERENCE_RATIO * modulation;
-    if (isRepeating && difference <= getMeanDifference(lightCurve, lag + 1)) return lag;
+    if (!isRepeating || difference > getMeanDifference(lightCurve, lag + 1)) continue;
+    return countBeads(lightCurve, modulation) >= MIN_BEAD_COUNT ? lag : null;
   }
   return null;
 }
