@@ -45,6 +45,8 @@ export function createCameraAgent(context: AgentContext): CameraAgent {
     ...context,
     label,
     isEnrolled: () => enrollments.cameraId !== null,
+    hasDeviceToken: () => enrollments.hasDeviceToken,
+    retryRevokedToken: () => enrollments.retryRevokedToken(),
     enrollDevice: (request) => enrollments.enrollDevice(request),
   });
 

@@ -3,6 +3,7 @@ import type { DeviceConfiguration, SetupFailure } from '@nightdome/contracts';
 import type { AgentContext } from './agent-context.ts';
 import { CameraSession } from './camera-session.ts';
 import type { EnvironmentMonitor } from './environment/environment-monitor.ts';
+import { createServerClient } from './link/server-client.ts';
 import { exchangeEnrollmentToken } from './setup/enroll-device.ts';
 import type { EnrollmentRequest } from './setup/network-supervisor.ts';
 import { openEnrollmentFile, type Enrollment } from './state/enrollment.ts';
@@ -39,6 +40,11 @@ export class EnrollmentManager {
     return this.enrollment && !this.enrollment.isRevoked ? this.enrollment.cameraId : null;
   }
 
+  /** Also true after a revocation. */
+  get hasDeviceToken(): boolean {
+    return this.enrollment !== null;
+  }
+
   start(): Promise<void> {
     return this.replaceSession();
   }
@@ -63,6 +69,20 @@ export class EnrollmentManager {
     this.saveEnrollment({ ...credentials, serverUrl: request.serverUrl, isRevoked: false });
     await this.replaceSession();
     return null;
+  }
+
+  /**
+   * Resumes a revoked enrollment whose token the server accepts again. A server that was started
+   * without its database refuses every token, which must not unpair its cameras permanently.
+   */
+  async retryRevokedToken(): Promise<void> {
+    const { enrollment } = this;
+    if (!enrollment?.isRevoked) return;
+    const client = createServerClient({ ...enrollment, signal: this.stopAbort.signal });
+    if (!(await client.callRoute('getServerTime').catch(() => null))) return;
+    this.options.logger.info('The server accepts the device token again');
+    this.saveEnrollment({ ...enrollment, isRevoked: false });
+    await this.replaceSession();
   }
 
   private saveEnrollment(enrollment: Enrollment): void {

@@ -5,6 +5,10 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { HOME_WIFI } from '../../../../dev/fake-camera/simulated-wifi.ts';
 import { startTestServer, VIENNA } from '../../../api/src/__tests__/test-server.ts';
+import {
+  getActiveCamera,
+  updateCameraRow,
+} from '../../../api/src/modules/cameras/camera-queries.ts';
 import { HOTSPOT_IDLE_TIMEOUT_MS, WIFI_LOSS_TIMEOUT_MS } from '../setup/network-supervisor.ts';
 import { captureStack, startPairedCamera, startTestCamera } from './agent-harness.ts';
 import { waitUntil } from './test-environment.ts';
@@ -155,6 +159,36 @@ describe('pairing', () => {
     expect(await getResource('/enrollment')).toEqual({ isPending: false });
     expect((await getResource('/images')).items).toHaveLength(1);
     expect(camera.settings.readSettings().values.gain).toBe(4);
+  });
+
+  it('resumes with its queue when a server that refused its token accepts it again', async () => {
+    const uplink = await startUplink(server.url);
+    const { camera, cameraId, getResource } = await startPairedCamera(server, {
+      serverUrl: uplink.url,
+    });
+    const { deviceTokenHash } = getActiveCamera(server.context, cameraId);
+    const runAfterIdleTimeout = async () => {
+      server.clock.timeMs += HOTSPOT_IDLE_TIMEOUT_MS;
+      await camera.agent.runPeriodicTasks();
+    };
+
+    uplink.disconnect();
+    await captureStack(camera, server.clock.timeMs - MINUTE_MS);
+    updateCameraRow(server.context, cameraId, { deviceTokenHash: null });
+    uplink.reconnect();
+    await camera.agent.runPeriodicTasks();
+    await waitUntil(() => expect(camera.wifi.hotspot).not.toBeNull());
+    await runAfterIdleTimeout();
+    expect(camera.agent.getCameraId()).toBeNull();
+    expect(camera.wifi.hotspot).not.toBeNull();
+
+    updateCameraRow(server.context, cameraId, { deviceTokenHash });
+    await runAfterIdleTimeout();
+    await server.runPendingWork();
+
+    expect(camera.wifi.hotspot).toBeNull();
+    expect((await getResource()).status).toBe('online');
+    expect((await getResource('/images')).items).toHaveLength(1);
   });
 
   it("gives a new owner none of the previous owner's frames or settings", async () => {

@@ -16,7 +16,7 @@ import { PeriodicTask } from '../periodic-task.ts';
 const CHECK_INTERVAL_MS = 15 * SECOND_MS;
 /** Longer than a router needs to restart. */
 export const WIFI_LOSS_TIMEOUT_MS = 5 * MINUTE_MS;
-/** An enrolled camera leaves an unused hotspot after this time to try its saved network. */
+/** A camera with a device token leaves an unused hotspot after this time to try its network. */
 export const HOTSPOT_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export type EnrollmentRequest = Pick<SetupRequest, 'serverUrl' | 'enrollmentToken'>;
@@ -27,6 +27,8 @@ export interface NetworkSupervisorOptions {
   clock: Clock;
   logger: Logger;
   isEnrolled: () => boolean;
+  hasDeviceToken: () => boolean;
+  retryRevokedToken: () => Promise<void>;
   /** Returns null on success. */
   enrollDevice: (request: EnrollmentRequest) => Promise<SetupFailure | null>;
 }
@@ -67,13 +69,14 @@ export class NetworkSupervisor {
   }
 
   private async updateNetwork(): Promise<void> {
-    const { wifiManager, clock, isEnrolled } = this.options;
+    const { wifiManager, clock, isEnrolled, hasDeviceToken, retryRevokedToken } = this.options;
     await this.runPendingSetup();
     if (this.isHotspotOpen) {
       const isIdle = clock.getTimeMs() - this.lastHotspotUseMs >= HOTSPOT_IDLE_TIMEOUT_MS;
-      if (!isIdle || !isEnrolled()) return;
+      if (!isIdle || !hasDeviceToken()) return;
       await this.closeHotspot();
       await wifiManager.rejoinSavedNetwork();
+      await retryRevokedToken();
     }
     if (await wifiManager.isConnected()) this.lastConnectedMs = clock.getTimeMs();
     const isWifiLost = clock.getTimeMs() - this.lastConnectedMs >= WIFI_LOSS_TIMEOUT_MS;
