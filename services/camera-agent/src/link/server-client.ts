@@ -1,5 +1,6 @@
 import {
   ApiError,
+  ERROR_STATUSES,
   errorReplySchema,
   MAX_JSON_BYTES,
   routes,
@@ -54,9 +55,14 @@ export class ConnectionError extends Error {
 function convertRequestError(name: DeviceRouteName, error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   const reply = errorReplySchema.safeParse(error.response?.data);
-  return reply.success
-    ? new ApiError(reply.data.error.code, reply.data.error.message)
-    : new ConnectionError(`Request ${name} failed: ${error.message || error.code}`);
+  if (reply.success) return new ApiError(reply.data.error.code, reply.data.error.message);
+  if (error.status === ERROR_STATUSES.PAYLOAD_TOO_LARGE) {
+    return new ApiError(
+      'PAYLOAD_TOO_LARGE',
+      `Request ${name} exceeds a reverse proxy's body limit`,
+    );
+  }
+  return new ConnectionError(`Request ${name} failed: ${error.message || error.code}`);
 }
 
 function createMultipartBody(metadata: unknown, fileField: string, file: Uint8Array): FormData {

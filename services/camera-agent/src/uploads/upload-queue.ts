@@ -95,6 +95,7 @@ export class UploadQueue {
   deferFile({ frameTimeMs }: QueueFile): void {
     const frame = this.frames.get(frameTimeMs);
     if (frame) frame.refusalCount++;
+    if (frameTimeMs === this.newestFrameTimeMs) this.newestFrameTimeMs = NaN;
   }
 
   async removeFile(file: QueueFile): Promise<void> {

@@ -5,7 +5,9 @@ import type { QueueFile, Upload } from './queue-file.ts';
 import type { UploadQueue } from './upload-queue.ts';
 
 /** Statuses with which the server will refuse the same upload again. */
-const PERMANENT_REFUSAL_STATUSES = [400, 404, 413, 422];
+const PERMANENT_REFUSAL_STATUSES = [400, 404, 422];
+/** Refusals of one particular upload that the operator can resolve, such as a proxy's body limit. */
+const DEFERRED_ERROR_CODES: ErrorCode[] = ['INTERNAL_ERROR', 'PAYLOAD_TOO_LARGE'];
 
 export class Uploader {
   /** The server's error code if it refused the last upload. */
@@ -39,7 +41,7 @@ export class Uploader {
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       this.lastErrorCode = error.code;
-      if (error.code === 'INTERNAL_ERROR') this.queue.deferFile(file);
+      if (DEFERRED_ERROR_CODES.includes(error.code)) this.queue.deferFile(file);
       if (!PERMANENT_REFUSAL_STATUSES.includes(ERROR_STATUSES[error.code])) throw error;
       this.logger.warn({ err: error, file: file.name }, 'The server refused an upload permanently');
     }

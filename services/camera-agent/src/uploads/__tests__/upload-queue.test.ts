@@ -4,7 +4,9 @@ import { ApiError, formatTimestamp } from '@nightdome/contracts';
 import { range } from 'd3-array';
 import { pino } from 'pino';
 import { describe, expect, it } from 'vitest';
+import { serveDuringTest } from '../../../../api/src/__tests__/test-server.ts';
 import { createTestDirectory } from '../../__tests__/test-environment.ts';
+import { createServerClient } from '../../link/server-client.ts';
 import { PROTECTED_FRAME_COUNT, UploadQueue } from '../upload-queue.ts';
 import { Uploader } from '../uploader.ts';
 
@@ -87,5 +89,18 @@ describe('UploadQueue', () => {
     expect(await drainQueue(queue, getErrorCode)).toEqual([3]);
     expect(await drainQueue(queue, getErrorCode)).toEqual([2]);
     expect(await drainQueue(queue)).toEqual([0]);
+  });
+
+  it("keeps a frame over a reverse proxy's body limit, reports it and sends the rest first", async () => {
+    const queue = await openQueue(createTestDirectory());
+    await addFrames(queue, range(3));
+    const serverUrl = await serveDuringTest((_request, response) =>
+      response.writeHead(413).end('<h1>413 Request Entity Too Large</h1>'),
+    );
+    const uploader = new Uploader(queue, createServerClient({ serverUrl }), logger);
+
+    await expect(uploader.drainQueue()).rejects.toThrow('reverse proxy');
+    expect(uploader.lastErrorCode).toBe('PAYLOAD_TOO_LARGE');
+    expect(await drainQueue(queue)).toEqual([0, 1, 2]);
   });
 });
