@@ -45,8 +45,10 @@ function hasCloudContrast(streak: Streak, context: FrameContext): boolean {
   return streak.peak < maxContrast * getBrighterFlankLevel(streak);
 }
 
+/** Moonlight also shows wisps that are too small and thin to count towards `cloudPct`. */
 function canBeCloud(streak: Streak, { context }: StreakScene): boolean {
-  return (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT && hasCloudContrast(streak, context);
+  const isCloudy = (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT;
+  return (isCloudy || isMoonBright(context)) && hasCloudContrast(streak, context);
 }
 
 /** A cheap test before tracing: the crest of a cloud keeps falling beyond a streak's flanks. */
