@@ -16,7 +16,7 @@ import { resolvePeriod } from './reading-period.ts';
 import { matchHours, matchReadings } from './reading-queries.ts';
 import { hourlyRollups, readings } from './tables.ts';
 
-/** One batch occupies the request thread for about two milliseconds. */
+/** One batch occupies the request thread for a few milliseconds. */
 const BATCH_ROW_COUNT = 500;
 
 type BatchLoader = (interval: TimeInterval) => (ReadingValues & { atMs: number })[];
