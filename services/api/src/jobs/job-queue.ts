@@ -1,5 +1,6 @@
-import { and, count, eq, lte } from 'drizzle-orm';
+import { and, count, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context.ts';
+import { definePreparedQuery } from '../database/prepared-queries.ts';
 import { jobs } from './tables.ts';
 
 /** Lower values run first. */
@@ -26,6 +27,38 @@ export interface JobDefinition<Payload> {
   recordExhaustion?(context: ServerContext, payload: Payload, error: unknown): void;
 }
 
+const getJobUpsert = definePreparedQuery((database) =>
+  database
+    .insert(jobs)
+    .values({
+      type: sql.placeholder('type'),
+      payload: sql.placeholder('payload'),
+      queueKey: sql.placeholder('queueKey'),
+      runAtMs: sql.placeholder('runAtMs'),
+      priority: sql.placeholder('priority'),
+      deduplicationKey: sql.placeholder('deduplicationKey'),
+    })
+    .onConflictDoUpdate({
+      target: jobs.deduplicationKey,
+      set: {
+        payload: sql`excluded.payload`,
+        runAtMs: sql`excluded.run_at_ms`,
+        priority: sql`excluded.priority`,
+      },
+    })
+    .prepare(),
+);
+
+const getBacklogQuery = definePreparedQuery((database) =>
+  database
+    .select({ jobCount: count() })
+    .from(jobs)
+    .where(
+      and(eq(jobs.priority, JOB_PRIORITIES.normal), lte(jobs.runAtMs, sql.placeholder('nowMs'))),
+    )
+    .prepare(),
+);
+
 /** Call it inside the transaction that writes the rows that the job refers to. */
 export function enqueueJob<Payload>(
   { database, clock, events }: ServerContext,
@@ -33,26 +66,19 @@ export function enqueueJob<Payload>(
   payload: Payload,
   { queueKey, deduplicationKey, runAtMs = clock.getTimeMs(), priority = 'normal' }: JobOptions,
 ): void {
-  const schedule = { payload, runAtMs, priority: JOB_PRIORITIES[priority] };
-  database
-    .insert(jobs)
-    .values({
-      ...schedule,
-      type,
-      queueKey,
-      deduplicationKey: deduplicationKey && `${type}:${deduplicationKey}`,
-    })
-    .onConflictDoUpdate({ target: jobs.deduplicationKey, set: schedule })
-    .run();
+  getJobUpsert(database).run({
+    type,
+    payload,
+    queueKey,
+    runAtMs,
+    priority: JOB_PRIORITIES[priority],
+    deduplicationKey: deduplicationKey ? `${type}:${deduplicationKey}` : null,
+  });
   events.emit('jobEnqueued');
 }
 
 /** Number of due jobs of normal priority, which is that of live frames. */
 export function countBacklogJobs({ database, clock }: ServerContext): number {
-  const [{ jobCount }] = database
-    .select({ jobCount: count() })
-    .from(jobs)
-    .where(and(eq(jobs.priority, JOB_PRIORITIES.normal), lte(jobs.runAtMs, clock.getTimeMs())))
-    .all();
+  const [{ jobCount }] = getBacklogQuery(database).all({ nowMs: clock.getTimeMs() });
   return jobCount;
 }

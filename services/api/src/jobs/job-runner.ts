@@ -1,7 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
-import { and, eq, lte, notInArray } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context.ts';
 import { runTransaction } from '../database/open-database.ts';
+import {
+  definePreparedQuery,
+  defineRowQueries,
+  notInJsonArray,
+} from '../database/prepared-queries.ts';
 import { isDiskFullError } from '../modules/media/disk-space.ts';
 import { JOB_PRIORITIES, type JobCommit, type JobDefinition } from './job-queue.ts';
 import { acquireRunnerLock, type RunnerLock } from './runner-lock.ts';
@@ -11,6 +16,28 @@ import { type JobRow, jobs } from './tables.ts';
 export const RETRY_DELAYS_MS = [SECOND_MS, 10 * SECOND_MS, MINUTE_MS, 10 * MINUTE_MS];
 const DISK_FULL_RETRY_DELAY_MS = MINUTE_MS;
 const MIN_CONCURRENCY = 4;
+
+const jobRows = defineRowQueries(jobs, jobs.id);
+const getJobDeletion = definePreparedQuery((database) =>
+  database
+    .delete(jobs)
+    .where(eq(jobs.id, sql.placeholder('id')))
+    .prepare(),
+);
+const getNextJobQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(jobs)
+    .where(
+      and(
+        lte(jobs.priority, sql.placeholder('maxPriority')),
+        lte(jobs.runAtMs, sql.placeholder('nowMs')),
+        notInJsonArray(jobs.queueKey, 'busyQueueKeys'),
+      ),
+    )
+    .orderBy(jobs.priority, jobs.id)
+    .prepare(),
+);
 
 /** Runs the durable jobs: concurrently across queue keys, and in order within each. */
 export class JobRunner {
@@ -57,19 +84,11 @@ export class JobRunner {
     const { config, database, clock } = this.context;
     // Background jobs only take idle capacity, so that they never fill the workers' queues.
     const hasIdleWorker = this.runningJobs.size < config.workerCount;
-    const job = database
-      .select()
-      .from(jobs)
-      .where(
-        and(
-          lte(jobs.priority, JOB_PRIORITIES[hasIdleWorker ? 'background' : 'normal']),
-          lte(jobs.runAtMs, clock.getTimeMs()),
-          notInArray(jobs.queueKey, [...this.runningJobs.keys()]),
-        ),
-      )
-      .orderBy(jobs.priority, jobs.id)
-      .limit(1)
-      .get();
+    const job = getNextJobQuery(database).get({
+      maxPriority: JOB_PRIORITIES[hasIdleWorker ? 'background' : 'normal'],
+      nowMs: clock.getTimeMs(),
+      busyQueueKeys: JSON.stringify([...this.runningJobs.keys()]),
+    });
     if (job?.deduplicationKey) this.updateJob(job, { deduplicationKey: null });
     return job;
   }
@@ -112,14 +131,14 @@ export class JobRunner {
   }
 
   private updateJob(job: JobRow, changes: Partial<JobRow>): void {
-    this.context.database.update(jobs).set(changes).where(eq(jobs.id, job.id)).run();
+    jobRows.updateRow(this.context.database, job.id, changes);
   }
 
   /** A job that was cancelled while it ran has no row, and its commit is dropped. */
   private removeJob(job: JobRow, commit: JobCommit | void): void {
     const { database } = this.context;
     runTransaction(database, () => {
-      if (database.delete(jobs).where(eq(jobs.id, job.id)).run().changes > 0) commit?.();
+      if (getJobDeletion(database).run({ id: job.id }).changes > 0) commit?.();
     });
   }
 }

@@ -1,10 +1,25 @@
 import { DAY_MS } from '@nightdome/contracts';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { definePreparedQuery } from '../../database/prepared-queries.ts';
 import { generateToken, hashToken } from '../../security/secrets.ts';
 import { sessions, type UserRow, users } from './tables.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
+
+const getSessionQuery = definePreparedQuery((database) =>
+  database
+    .select({ user: users, lastUsedAtMs: sessions.lastUsedAtMs })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.id, sql.placeholder('sessionId')),
+        gt(sessions.lastUsedAtMs, sql.placeholder('cutoffMs')),
+      ),
+    )
+    .prepare(),
+);
 
 /** Returns the new session's token, of which only the hash is stored. */
 export function createSession({ database, clock }: ServerContext, userId: string): string {
@@ -22,14 +37,10 @@ export function findSession(
 ): { user: UserRow; sessionId: string } | null {
   const sessionId = hashToken(token);
   const nowMs = clock.getTimeMs();
-  const session = database
-    .select({ user: users, lastUsedAtMs: sessions.lastUsedAtMs })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(eq(sessions.id, sessionId), gt(sessions.lastUsedAtMs, nowMs - SESSION_IDLE_TIMEOUT_MS)),
-    )
-    .get();
+  const session = getSessionQuery(database).get({
+    sessionId,
+    cutoffMs: nowMs - SESSION_IDLE_TIMEOUT_MS,
+  });
   if (!session) return null;
   if (nowMs - session.lastUsedAtMs > DAY_MS) {
     database.update(sessions).set({ lastUsedAtMs: nowMs }).where(eq(sessions.id, sessionId)).run();

@@ -9,16 +9,15 @@ import {
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
+import { defineRowQueries } from '../../database/prepared-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import { cameraSettings, type CameraSettingsRow } from './tables.ts';
 
+const settingsRows = defineRowQueries(cameraSettings, cameraSettings.cameraId);
+
 /** A setting that was added after the row was written takes its default. */
 export function getSettings({ database }: ServerContext, cameraId: string): CameraSettingsRow {
-  const row = database
-    .select()
-    .from(cameraSettings)
-    .where(eq(cameraSettings.cameraId, cameraId))
-    .get();
+  const row = settingsRows.findRow(database, cameraId);
   return {
     cameraId,
     version: INITIAL_SETTINGS_VERSION,

@@ -1,9 +1,21 @@
 import { ApiError } from '@nightdome/contracts';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { definePreparedQuery, defineRowQueries } from '../../database/prepared-queries.ts';
 import { hashToken } from '../../security/secrets.ts';
 import type { UserRow } from '../accounts/tables.ts';
 import { type CameraRow, cameras } from './tables.ts';
+
+const cameraRows = defineRowQueries(cameras, cameras.id);
+const cameraRowsByToken = defineRowQueries(cameras, cameras.deviceTokenHash);
+const getOwnedCamerasQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(cameras)
+    .where(eq(cameras.ownerId, sql.placeholder('userId')))
+    .orderBy(sql`rowid`)
+    .prepare(),
+);
 
 function createNotFoundError(): ApiError {
   return new ApiError('NOT_FOUND', 'Camera not found');
@@ -11,7 +23,7 @@ function createNotFoundError(): ApiError {
 
 /** Null when the camera does not exist or is being deleted. */
 export function findActiveCamera({ database }: ServerContext, cameraId: string): CameraRow | null {
-  const camera = database.select().from(cameras).where(eq(cameras.id, cameraId)).get();
+  const camera = cameraRows.findRow(database, cameraId);
   return camera?.ownerId ? camera : null;
 }
 
@@ -30,23 +42,14 @@ export function getOwnedCamera(context: ServerContext, user: UserRow, cameraId: 
 
 /** In order of creation. */
 export function listOwnedCameras({ database }: ServerContext, userId: string): CameraRow[] {
-  return database
-    .select()
-    .from(cameras)
-    .where(eq(cameras.ownerId, userId))
-    .orderBy(sql`rowid`)
-    .all();
+  return getOwnedCamerasQuery(database).all({ userId });
 }
 
 export function findCameraByDeviceToken(
   { database }: ServerContext,
   deviceToken: string,
 ): CameraRow | undefined {
-  return database
-    .select()
-    .from(cameras)
-    .where(eq(cameras.deviceTokenHash, hashToken(deviceToken)))
-    .get();
+  return cameraRowsByToken.findRow(database, hashToken(deviceToken));
 }
 
 /** Writes `changes` without emitting `cameraUpdated`. */
@@ -55,5 +58,5 @@ export function updateCameraRow(
   cameraId: string,
   changes: Partial<CameraRow>,
 ): CameraRow {
-  return database.update(cameras).set(changes).where(eq(cameras.id, cameraId)).returning().get();
+  return cameraRows.updateRow(database, cameraId, changes);
 }

@@ -1,31 +1,32 @@
 import type { Image, Page, RouteOutput, Routes } from '@nightdome/contracts';
-import { and, desc, eq, gte, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { createCursorCondition, createPage } from '../../database/pagination.ts';
+import { definePreparedQuery, defineRowQueries } from '../../database/prepared-queries.ts';
 import { serializeImage } from './serialize-image.ts';
 import { type ImageRow, images } from './tables.ts';
 
-function selectReadyImages(
-  { database }: ServerContext,
-  cameraId: string,
-  limit: number,
-  condition?: SQL,
-): ImageRow[] {
-  return database
+export const imageRows = defineRowQueries(images, images.id);
+const NEWEST_FIRST = [desc(images.takenAtMs), desc(images.id)];
+
+const getLatestImageQuery = definePreparedQuery((database) =>
+  database
     .select()
     .from(images)
-    .where(and(eq(images.cameraId, cameraId), eq(images.state, 'ready'), condition))
-    .orderBy(desc(images.takenAtMs), desc(images.id))
-    .limit(limit)
-    .all();
-}
+    .where(and(eq(images.cameraId, sql.placeholder('cameraId')), eq(images.state, 'ready')))
+    .orderBy(...NEWEST_FIRST)
+    .prepare(),
+);
 
-export function findLatestImage(context: ServerContext, cameraId: string): ImageRow | undefined {
-  return selectReadyImages(context, cameraId, 1)[0];
+export function findLatestImage(
+  { database }: ServerContext,
+  cameraId: string,
+): ImageRow | undefined {
+  return getLatestImageQuery(database).get({ cameraId });
 }
 
 export function findImage({ database }: ServerContext, imageId: string): ImageRow | undefined {
-  return database.select().from(images).where(eq(images.id, imageId)).get();
+  return imageRows.findRow(database, imageId);
 }
 
 export function listImages(
@@ -34,13 +35,21 @@ export function listImages(
   { cursor, limit, from, to, period }: RouteOutput<Routes['listImages'], 'query'>,
 ): Page<Image> {
   const condition = and(
+    eq(images.cameraId, cameraId),
+    eq(images.state, 'ready'),
     createCursorCondition(cursor, images.takenAtMs, images.id),
     from ? gte(images.takenAtMs, Date.parse(from)) : undefined,
     to ? lte(images.takenAtMs, Date.parse(to)) : undefined,
     period && eq(images.isNight, period === 'night'),
   );
   return createPage(
-    selectReadyImages(context, cameraId, limit + 1, condition),
+    context.database
+      .select()
+      .from(images)
+      .where(condition)
+      .orderBy(...NEWEST_FIRST)
+      .limit(limit + 1)
+      .all(),
     limit,
     (image) => [image.takenAtMs, image.id],
     (image) => serializeImage(context, image),

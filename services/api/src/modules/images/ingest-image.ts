@@ -3,9 +3,10 @@ import { rm } from 'node:fs/promises';
 import { CIVIL_TWILIGHT_ALTITUDE_DEG, getSunAltitudeDeg } from '@nightdome/astronomy';
 import type { FrameReport, SensorValues } from '@nightdome/contracts';
 import { inspectImage } from '@nightdome/imaging';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
+import { definePreparedQuery } from '../../database/prepared-queries.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
 import { findActiveCamera, getActiveCamera, updateCameraRow } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
@@ -14,7 +15,7 @@ import { getMediaPath, writeMediaFile } from '../media/media-files.ts';
 import { ensureNight } from '../nights/ensure-night.ts';
 import { assertPlausibleTime, type CaptureTime } from './capture-time.ts';
 import { getImageKeys } from './image-keys.ts';
-import { findImage } from './image-queries.ts';
+import { findImage, imageRows } from './image-queries.ts';
 import { processFrameJob } from './process-frame-job.ts';
 import { type ImageRow, images, type ImageSkipReason } from './tables.ts';
 
@@ -41,6 +42,19 @@ type ImagePlacement = Omit<
   typeof images.$inferInsert,
   'state' | 'contentHash' | 'width' | 'height' | 'fileExtension' | 'isDisplayable'
 >;
+
+const getSameContentQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(images)
+    .where(
+      and(
+        eq(images.cameraId, sql.placeholder('cameraId')),
+        eq(images.contentHash, sql.placeholder('contentHash')),
+      ),
+    )
+    .prepare(),
+);
 
 /** The id follows from `identity`, so a retry after a crash overwrites its own orphaned file. */
 function createPlacement(
@@ -72,11 +86,7 @@ function findSameContent(
   contentHash: string,
   senderKey: string | undefined,
 ): ImageRow | undefined {
-  const image = database
-    .select()
-    .from(images)
-    .where(and(eq(images.cameraId, cameraId), eq(images.contentHash, contentHash)))
-    .get();
+  const image = getSameContentQuery(database).get({ cameraId, contentHash });
   return senderKey && image?.senderKey ? undefined : image;
 }
 
@@ -125,7 +135,7 @@ export async function ingestImage(
       { imageId: values.id, report, sensorValues, isArchive },
       { queueKey: camera.id, priority: isArchive ? 'background' : 'normal' },
     );
-    return { image: database.insert(images).values(values).returning().get(), isDuplicate: false };
+    return { image: imageRows.insertRow(database, values), isDuplicate: false };
   };
 
   const duplicate = findDuplicate();

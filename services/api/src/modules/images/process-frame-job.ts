@@ -1,6 +1,5 @@
 import { type FrameReport, MINUTE_MS, type SensorValues } from '@nightdome/contracts';
 import type { FrameDetection } from '@nightdome/imaging';
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { enqueueJob, type JobDefinition } from '../../jobs/job-queue.ts';
 import { getDetectionToggles } from '../camera-settings/detection-toggles.ts';
@@ -8,8 +7,8 @@ import { findActiveCamera } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import { recordEvent } from '../events/record-event.ts';
 import type { AnalysisStream } from './frame-analysis.ts';
-import { findImage } from './image-queries.ts';
-import { type ImageRow, images, type ImageSkipReason } from './tables.ts';
+import { findImage, imageRows } from './image-queries.ts';
+import type { ImageSkipReason } from './tables.ts';
 
 /** A streak waits this long for the next frame, which tells a meteor from an overflight. */
 const DETECTION_FLUSH_DELAY_MS = 3 * MINUTE_MS;
@@ -21,20 +20,12 @@ interface FramePayload {
   sensorValues?: SensorValues;
 }
 
-function updateImage(
-  { database }: ServerContext,
-  imageId: string,
-  changes: Partial<ImageRow>,
-): ImageRow {
-  return database.update(images).set(changes).where(eq(images.id, imageId)).returning().get();
-}
-
 function markImageSkipped(
   context: ServerContext,
   imageId: string,
   skipReason: ImageSkipReason,
 ): void {
-  const image = updateImage(context, imageId, { state: 'skipped', skipReason });
+  const image = imageRows.updateRow(context.database, imageId, { state: 'skipped', skipReason });
   const camera = image && findActiveCamera(context, image.cameraId);
   if (camera) context.events.emit('frameSkipped', { camera, image });
 }
@@ -95,7 +86,7 @@ export const processFrameJob: JobDefinition<FramePayload> = {
       if (!report) scheduleDetectionFlush(context, { cameraId, isArchive });
       context.events.emit('frameProcessed', {
         camera,
-        image: updateImage(context, imageId, { state: 'ready' }),
+        image: imageRows.updateRow(context.database, imageId, { state: 'ready' }),
         report: outcome.report,
         sensorValues: sensorValues ?? null,
       });

@@ -1,13 +1,41 @@
 import { getNightInterval, getTwilightTimes, type TimeInterval } from '@nightdome/astronomy';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
+import { definePreparedQuery } from '../../database/prepared-queries.ts';
 import { generateId } from '../../security/secrets.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import { formatLocalDate } from '../sites/local-time.ts';
 import { type NightRow, nights } from './tables.ts';
 
 type NightTimes = Pick<NightRow, 'startMs' | 'endMs' | 'twilightKind' | 'duskMs' | 'dawnMs'>;
+
+const MAX_CACHED_SITE_COUNT = 10_000;
+const latestIntervalsBySite = new LRUCache<string, TimeInterval>({ max: MAX_CACHED_SITE_COUNT });
+
+const getNightQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(nights)
+    .where(
+      and(
+        eq(nights.cameraId, sql.placeholder('cameraId')),
+        eq(nights.date, sql.placeholder('date')),
+      ),
+    )
+    .prepare(),
+);
+
+/** Consecutive frames lie in the same night, so solar noon is searched for once a night. */
+function getCachedNightInterval(camera: CameraRow, timeMs: number): TimeInterval {
+  const siteKey = `${camera.lat} ${camera.lon} ${camera.elevationM}`;
+  const cached = latestIntervalsBySite.get(siteKey);
+  if (cached && timeMs >= cached.startMs && timeMs < cached.endMs) return cached;
+  const interval = getNightInterval(camera, timeMs);
+  latestIntervalsBySite.set(siteKey, interval);
+  return interval;
+}
 
 export function getNightTimes(camera: CameraRow, interval: TimeInterval): NightTimes {
   const { kind, duskMs, dawnMs } = getTwilightTimes(camera, interval);
@@ -20,12 +48,10 @@ export function ensureNight(
   camera: CameraRow,
   timeMs: number,
 ): NightRow {
-  const interval = getNightInterval(camera, timeMs);
+  const interval = getCachedNightInterval(camera, timeMs);
   const date = formatLocalDate(interval.startMs, camera.timeZone);
-  const query = database
-    .select()
-    .from(nights)
-    .where(and(eq(nights.cameraId, camera.id), eq(nights.date, date)));
+  const findNight = (): NightRow | undefined =>
+    getNightQuery(database).get({ cameraId: camera.id, date });
   const insertNight = (): NightRow =>
     database
       .insert(nights)
@@ -33,5 +59,5 @@ export function ensureNight(
       .returning()
       .get();
   // An import in another process may create the night between the first query and the write lock.
-  return query.get() ?? runTransaction(database, () => query.get() ?? insertNight());
+  return findNight() ?? runTransaction(database, () => findNight() ?? insertNight());
 }

@@ -1,18 +1,22 @@
 import type { TimeInterval } from '@nightdome/astronomy';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { defineRowQueries } from '../../database/prepared-queries.ts';
 import { images } from '../images/tables.ts';
 import { type NightDetailRow, nightDetails, type NightRow, nights } from './tables.ts';
 
+const nightRows = defineRowQueries(nights, nights.id);
+const detailRows = defineRowQueries(nightDetails, nightDetails.nightId);
+
 export function findNight({ database }: ServerContext, nightId: string): NightRow | undefined {
-  return database.select().from(nights).where(eq(nights.id, nightId)).get();
+  return nightRows.findRow(database, nightId);
 }
 
 export function findNightDetails(
   { database }: ServerContext,
   nightId: string,
 ): NightDetailRow | undefined {
-  return database.select().from(nightDetails).where(eq(nightDetails.nightId, nightId)).get();
+  return detailRows.findRow(database, nightId);
 }
 
 export function updateNight(
@@ -20,7 +24,7 @@ export function updateNight(
   nightId: string,
   changes: Partial<NightRow>,
 ): NightRow {
-  return database.update(nights).set(changes).where(eq(nights.id, nightId)).returning().get();
+  return nightRows.updateRow(database, nightId, changes);
 }
 
 export function hasPendingImages({ database }: ServerContext, night: NightRow): boolean {

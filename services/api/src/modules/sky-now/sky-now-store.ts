@@ -1,7 +1,8 @@
 import { getSunAltitudeDeg } from '@nightdome/astronomy';
 import { EMPTY_FRAME_REPORT, formatTimestamp, MINUTE_MS, type SkyNow } from '@nightdome/contracts';
-import { eq, gt, lte, or } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { definePreparedQuery, defineRowQueries } from '../../database/prepared-queries.ts';
 import type { ProcessedFrame } from '../../server-events.ts';
 import { updateCameraRow } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
@@ -10,38 +11,35 @@ import { latestReports } from './tables.ts';
 /** A report dated further ahead came from a fast clock, and must not outlast its correction. */
 const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
 
+const reportRows = defineRowQueries(latestReports, latestReports.cameraId);
+const getReportTimeQuery = definePreparedQuery((database) =>
+  database
+    .select({ measuredAtMs: latestReports.measuredAtMs })
+    .from(latestReports)
+    .where(eq(latestReports.cameraId, sql.placeholder('cameraId')))
+    .prepare(),
+);
+
 /** Stores the frame's report unless the camera has a newer one. */
 export function storeLatestReport(
   context: ServerContext,
   { camera, image, report }: ProcessedFrame,
 ): void {
   if (!report) return;
-  const values = { measuredAtMs: image.takenAtMs, report };
-  const { changes } = context.database
-    .insert(latestReports)
-    .values({ cameraId: camera.id, ...values })
-    .onConflictDoUpdate({
-      target: latestReports.cameraId,
-      set: values,
-      setWhere: or(
-        lte(latestReports.measuredAtMs, image.takenAtMs),
-        gt(latestReports.measuredAtMs, context.clock.getTimeMs() + MAX_CLOCK_LEAD_MS),
-      ),
-    })
-    .run();
+  const { database, clock } = context;
+  const stored = getReportTimeQuery(database).get({ cameraId: camera.id });
+  const storedMs = stored?.measuredAtMs ?? -Infinity;
+  if (storedMs > image.takenAtMs && storedMs <= clock.getTimeMs() + MAX_CLOCK_LEAD_MS) return;
+  reportRows.upsertRow(database, { cameraId: camera.id, measuredAtMs: image.takenAtMs, report });
 
   const azimuthOffsetDeg = report.calibration?.lens.azimuthOffsetDeg ?? null;
-  if (changes > 0 && azimuthOffsetDeg !== camera.azimuthOffsetDeg) {
+  if (azimuthOffsetDeg !== camera.azimuthOffsetDeg) {
     updateCameraRow(context, camera.id, { azimuthOffsetDeg });
   }
 }
 
 export function getSkyNow(database: ServerContext['database'], camera: CameraRow): SkyNow {
-  const row = database
-    .select()
-    .from(latestReports)
-    .where(eq(latestReports.cameraId, camera.id))
-    .get();
+  const row = reportRows.findRow(database, camera.id);
   const { measurements, ...status } = row?.report ?? EMPTY_FRAME_REPORT;
   return {
     measuredAt: formatTimestamp(row?.measuredAtMs ?? null),

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { ApiError, MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
 import { inspectImage } from '@nightdome/imaging';
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { defineRowQueries } from '../../database/prepared-queries.ts';
 import { updateCameraRow } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import { findImage } from '../images/image-queries.ts';
@@ -15,19 +15,21 @@ import { type ImageSourceRow, imageSources } from './tables.ts';
 const POLL_TIMEOUT_MS = 45 * SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 
+const sourceRows = defineRowQueries(imageSources, imageSources.cameraId);
+
 export function updateSource(
   { database }: ServerContext,
   cameraId: string,
   changes: Partial<ImageSourceRow>,
 ): void {
-  database.update(imageSources).set(changes).where(eq(imageSources.cameraId, cameraId)).run();
+  sourceRows.updateRow(database, cameraId, changes);
 }
 
 export function findSource(
   { database }: ServerContext,
   cameraId: string,
 ): ImageSourceRow | undefined {
-  return database.select().from(imageSources).where(eq(imageSources.cameraId, cameraId)).get();
+  return sourceRows.findRow(database, cameraId);
 }
 
 /** A picture read while it was being written is followed by its complete form, of the same time. */

@@ -1,16 +1,14 @@
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { defineRowQueries } from '../../database/prepared-queries.ts';
 import { type SyncApiStationRow, syncApiStations } from './tables.ts';
+
+const stationRows = defineRowQueries(syncApiStations, syncApiStations.cameraId);
 
 export function findSyncApiStation(
   { database }: ServerContext,
   cameraId: string,
 ): SyncApiStationRow | undefined {
-  return database
-    .select()
-    .from(syncApiStations)
-    .where(eq(syncApiStations.cameraId, cameraId))
-    .get();
+  return stationRows.findRow(database, cameraId);
 }
 
 export function saveSyncApiStation(
@@ -18,9 +16,5 @@ export function saveSyncApiStation(
   cameraId: string,
   changes: Partial<SyncApiStationRow>,
 ): void {
-  database
-    .insert(syncApiStations)
-    .values({ ...changes, cameraId })
-    .onConflictDoUpdate({ target: syncApiStations.cameraId, set: changes })
-    .run();
+  stationRows.upsertRow(database, { ...changes, cameraId });
 }
