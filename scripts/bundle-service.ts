@@ -12,15 +12,22 @@ const REQUIRE_BANNER =
   "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);";
 
 rmSync('dist', { recursive: true, force: true });
-await build({
-  entryPoints: Object.fromEntries(process.argv.slice(2).map((entry) => entry.split('='))),
-  outdir: 'dist',
-  bundle: true,
-  splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20',
-  external: EXTERNAL_PACKAGES,
-  banner: { js: REQUIRE_BANNER },
-  define: { __filename: 'import.meta.filename' },
-});
+// Entries are built apart, so that a worker thread loads none of the code that only others use.
+for (const [out, entryFile] of process.argv.slice(2).map((entry) => entry.split('='))) {
+  await build({
+    entryPoints: [{ in: entryFile, out }],
+    outdir: 'dist',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: EXTERNAL_PACKAGES,
+    banner: { js: REQUIRE_BANNER },
+    define: { __filename: 'import.meta.filename' },
+    // Each thread keeps the source in memory, at twice the size if a comment is not Latin-1.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'external',
+  });
+}

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 const PACKAGE_DIRECTORY = path.join(import.meta.dirname, '../../services/api');
+/** Shell script that starts Node with the production options. */
+export const NODE_LAUNCHER = path.join(PACKAGE_DIRECTORY, 'run-node.sh');
 const PINO_ERROR_LEVEL = 50;
 
 export function buildProductionServer() {
@@ -15,7 +17,7 @@ export async function spawnProductionServer(
   environment: NodeJS.ProcessEnv,
   wrapper: string[] = [],
 ) {
-  const [command, ...commandArguments] = [...wrapper, process.execPath, 'dist/main.js'];
+  const [command, ...commandArguments] = [...wrapper, 'sh', NODE_LAUNCHER, 'dist/main.js'];
   const child = spawn(command, commandArguments, {
     cwd: PACKAGE_DIRECTORY,
     env: {

@@ -1,4 +1,3 @@
-import nodemailer from 'nodemailer';
 import type { ServerConfig } from './config.ts';
 
 /** Shorter than the app's request timeout, so that the user sees the cause. */
@@ -19,10 +18,11 @@ export function createSmtpMailer(config: Pick<ServerConfig, 'smtpUrl' | 'mailFro
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout', 'dnsTimeout']) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }
-  const transport = nodemailer.createTransport(url.href);
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from: config.mailFrom });
+      // Imported on first use, which keeps its memory out of a server that sends no mail for days.
+      const { default: nodemailer } = await import('nodemailer');
+      await nodemailer.createTransport(url.href).sendMail({ ...mail, from: config.mailFrom });
     },
   };
 }

@@ -1,5 +1,6 @@
 import { measureDayCloud } from '../cloud/day-cloud.ts';
 import { EventDetector, type EventDetectorState } from '../detection/event-detector.ts';
+import { releasePixels } from '../frames/release-pixels.ts';
 import { getFlatFieldStatus } from '../photometry/flat-field.ts';
 import { getCurrentDiagnosis, getTrustedCalibration } from '../plate-solving/track-calibration.ts';
 import { type CameraProfile, selectProfile, updateSkyView } from './camera-profile.ts';
@@ -50,6 +51,8 @@ export class FrameAnalyzer {
 
     const cloudPct = cloud?.cloudPct ?? null;
     const context = createFrameContext(scene, { view, lens, starField, cloudPct });
+    const detections = await this.detector.detect(context);
+    releasePixels(scene.plane.values);
     return {
       report: {
         measurements: {
@@ -64,7 +67,7 @@ export class FrameAnalyzer {
         flatField: getFlatFieldStatus(profile.flatField),
       },
       stars: context.stars,
-      detections: await this.detector.detect(context),
+      detections,
     };
   }
 

@@ -22,7 +22,7 @@ export interface BodyPosition extends HorizontalDirection {
 /** What calibration and measurement know about a frame, as input to the event detectors. */
 export interface FrameContext {
   input: FrameInput;
-  /** Of `input.frame`, with known hot pixels repaired. Never reused, so it may be retained. */
+  /** Of `input.frame`, with known hot pixels repaired. It is released when the frame's analysis ends. */
   plane: LuminancePlane;
   background: BackgroundMap;
   skyMask: SkyMask;

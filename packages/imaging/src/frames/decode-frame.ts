@@ -8,7 +8,7 @@ sharp.concurrency(1);
 
 /**
  * Decodes an image at its full bit depth, in stored orientation and without its ICC profile.
- * Rejects when the data is truncated or corrupt.
+ * Rejects when the data is truncated or corrupt. A loop over frames should call `releasePixels`.
  */
 export async function decodeFrame(input: Buffer | string): Promise<Frame> {
   const image = sharp(input, { limitInputPixels: MAX_IMAGE_PIXELS, ignoreIcc: true });
@@ -20,7 +20,7 @@ export async function decodeFrame(input: Buffer | string): Promise<Frame> {
     .removeAlpha()
     .toColourspace(channelCount === 1 ? greySpace : colorSpace)
     .raw({ depth: isDeep ? 'ushort' : 'uchar' })
-    .toBuffer({ resolveWithObject: true });
+    .toUint8Array();
   const pixels = isDeep ? new Uint16Array(data.buffer, data.byteOffset, data.length / 2) : data;
   return { width: info.width, height: info.height, channelCount, pixels };
 }

@@ -3,6 +3,7 @@ import type { SkipReason } from '@nightdome/contracts';
 import { decodeFrame } from '../frames/decode-frame.ts';
 import { createDisplayFrame } from '../frames/encode-frame.ts';
 import type { Frame } from '../frames/frame.ts';
+import { releasePixels } from '../frames/release-pixels.ts';
 import { addProductFrame } from './add-product-frame.ts';
 import type { ProductFrame, ProductFrameFile, ProductWorkspace } from './product-frame.ts';
 
@@ -16,7 +17,9 @@ async function loadDisplayFrame(filePath: string): Promise<Frame | SkipReason> {
   const data = await readFile(filePath).catch(() => null);
   if (data === null) return 'unreadable';
   if (data.length === 0) return 'empty';
-  return decodeFrame(data).then(createDisplayFrame, () => 'corrupt' as const);
+  return decodeFrame(data)
+    .then(createDisplayFrame, () => 'corrupt' as const)
+    .finally(() => releasePixels(data));
 }
 
 /** The file of a frame that is already in the working state has become unusable. */
@@ -43,8 +46,12 @@ export async function addFrameFiles(
     if (index - skippedFrames.length >= maxDecodeCount) throw new DecodeLimitError();
     const loaded = await (nextLoad ?? loadDisplayFrame(frame.filePath));
     if (index + 1 < frames.length) nextLoad = loadDisplayFrame(frames[index + 1].filePath);
-    if (typeof loaded === 'string') skippedFrames.push({ id: frame.id, reason: loaded });
-    else await addProductFrame(workspace, frame, loaded);
+    if (typeof loaded === 'string') {
+      skippedFrames.push({ id: frame.id, reason: loaded });
+    } else {
+      await addProductFrame(workspace, frame, loaded);
+      releasePixels(loaded.pixels);
+    }
     onProgress?.(index + 1, frames.length);
   }
   return skippedFrames;

@@ -12,6 +12,7 @@ import {
   type FrameDetection,
   type FrameInput,
   getMidExposureMs,
+  releasePixels,
 } from '@nightdome/imaging';
 import { type Manifest, readManifest } from '../modules/sky-now/read-manifest.ts';
 
@@ -92,6 +93,7 @@ export async function analyzeImages(manifestFile: string): Promise<{ frames: Ana
   for (const [index, { file }] of manifest.files.entries()) {
     const input = await loadFrameInput(manifest, index, path.dirname(manifestFile));
     const analysis = await analyzer.analyzeFrame(input);
+    releasePixels(input.frame.pixels);
     const { calibration, measurements, diagnosis } = analysis.report;
     frames.push({
       file,

@@ -1,4 +1,5 @@
 import type { FrameDetection } from '../../analysis/types.ts';
+import { releasePixels } from '../../frames/release-pixels.ts';
 import { observeStreaks, type StreakObservation } from './observe-streaks.ts';
 import { isStaticRidge, type RidgeMap } from './ridge-map.ts';
 import { extendPass, isContinuation, startPass, type StreakPass } from './streak-passes.ts';
@@ -27,7 +28,7 @@ function isComplete({ latest, report, frameCount }: StreakPass): boolean {
   );
 }
 
-/** Finds the streaks of `scene` and links them to those of the preceding frame, if there is one. */
+/** Finds the streaks of `scene` and links them to those of `previous`, whose ridge map it releases. */
 export async function trackStreaks(
   scene: StreakScene,
   previous: StreakState | null,
@@ -53,6 +54,7 @@ export async function trackStreaks(
       await (pass ? extendPass(input, pass, observation) : startPass(input, observation)),
     );
   }
+  if (previous) releasePixels(previous.ridges.strengths);
   return {
     state: { ridges: scene.ridges, openPasses: passes.filter((pass) => !isComplete(pass)) },
     observations,

@@ -7,6 +7,7 @@ import {
   type Frame,
   type FrameDetection,
   isTextPlacard,
+  releasePixels,
   THUMBNAIL_SIZE_PX,
 } from '@nightdome/imaging';
 import { getWorkerSettings } from '../../workers/worker-settings.ts';
@@ -87,6 +88,7 @@ async function processFrame(task: FrameTask): Promise<FrameOutcome> {
   const displayFrame = createDisplayFrame(frame);
   await writeRenditions(task.image, displayFrame);
   if (task.image.isNight) await addFrameToNight(task, displayFrame).catch(collectError);
+  releasePixels(bytes, frame.pixels, displayFrame.pixels);
   return { skipReason: null, report, detections, stepErrors };
 }
 

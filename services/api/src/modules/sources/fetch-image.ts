@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { buffer as readStream } from 'node:stream/consumers';
 import { ApiError, MAX_IMAGE_BYTES } from '@nightdome/contracts';
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import { type ConnectionPolicy, createGuardedAgents } from './guarded-agents.ts';
 
 const MAX_REDIRECT_COUNT = 5;
@@ -53,6 +53,8 @@ function convertFetchError(error: NodeJS.ErrnoException, timeoutMs: number): Api
 
 /** Downloads the image at `url`; null when `validators` still match. Throws only `ApiError`. */
 export async function fetchImage(url: string, options: FetchOptions): Promise<FetchedImage | null> {
+  // Imported on first use, since a server whose cameras all push never needs its memory.
+  const { default: axios } = await import('axios');
   const { timeoutMs, signal, validators } = options;
   const exchange = new AbortController();
   const abortExchange = (): void => exchange.abort();
