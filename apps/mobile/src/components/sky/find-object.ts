@@ -16,7 +16,7 @@ import {
 export const MAX_TAP_DISTANCE_PT = 10;
 export const SEARCH_RADIUS_PT = MIN_TOUCH_TARGET / 2;
 /** Added to distances, so that an imprecise tap selects the more conspicuous of two objects. */
-const CONSTELLATION_PENALTY_PT = 14;
+const UNLIT_OBJECT_PENALTY_PT = 14;
 const PENALTY_PER_MAGNITUDE_PT = 2;
 
 function getLineDistance({ x, y }: PixelPoint, line: SkyLine, projection: SkyProjection): number {
@@ -50,7 +50,8 @@ function getObjectDistance(
 }
 
 function getPenalty(object: SkyObject): number {
-  if (object.kind === 'constellation') return CONSTELLATION_PENALTY_PT;
+  const isUnlit = object.kind === 'satellite' ? object.isEclipsed : object.kind === 'constellation';
+  if (isUnlit) return UNLIT_OBJECT_PENALTY_PT;
   return object.kind === 'star' ? Math.max(0, object.magnitude) * PENALTY_PER_MAGNITUDE_PT : 0;
 }
 

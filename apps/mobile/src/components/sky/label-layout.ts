@@ -2,6 +2,7 @@ import { convertHorizontalToEnu } from '@nightdome/astronomy';
 import type { PixelPoint } from '@nightdome/contracts';
 import type { Palette } from '@nightdome/design-tokens';
 import { range } from 'd3-array';
+import type { TextAnchor } from 'react-native-svg';
 import { formatCompassPoint, formatDegrees } from '../../format/quantities.ts';
 import type { ElementSize } from '../../hooks/useElementSize.ts';
 import {
@@ -48,9 +49,13 @@ interface LabelRequest extends PixelPoint {
   symbolRadius: number;
 }
 
-export type PlacedLabel = LabelRequest & LabelBox;
+export interface PlacedLabel extends LabelRequest {
+  /** The part of the text that lies at `x`. */
+  anchor: TextAnchor;
+  box: LabelBox;
+}
 
-export function estimateLabelWidth(text: string): number {
+function estimateLabelWidth(text: string): number {
   const wideCount = text.match(/[A-Z0-9mw]/g)?.length ?? 0;
   return (
     wideCount * UPPERCASE_WIDTH_PT + (text.length - wideCount) * LOWERCASE_WIDTH_PT + 2 * PADDING_PT
@@ -91,7 +96,9 @@ function placeLabels(
       .find(isFree);
     if (!box) return [];
     occupied.push(box);
-    return { ...request, ...box };
+    const sideX = Math.sign(box.x - x);
+    const anchor = (['end', 'middle', 'start'] as const)[sideX + 1];
+    return { ...request, x: x + sideX * (symbolRadius + PADDING_PT), y: box.y, anchor, box };
   });
 }
 

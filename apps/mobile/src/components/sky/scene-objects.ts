@@ -35,6 +35,7 @@ function listStars(transform: SkyTransform, maxMagnitude: number): StarObject[] 
     if (magnitude > maxMagnitude) break;
     const direction = transform.convertJ2000ToApparentEnu(directionJ2000);
     if (!isAboveHorizon(direction)) continue;
+    // The components of a double star can share a name.
     const id = name === null ? '' : `${name} ${magnitude}`;
     stars.push({ kind: 'star', id, name: name ?? '', direction, magnitude, colorIndex });
   }

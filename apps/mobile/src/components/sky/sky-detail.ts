@@ -8,7 +8,7 @@ export const STAR_RING_RADIUS_PT = 4;
 export const SELECTION_GAP_PT = 5;
 const MAX_STAR_DIAMETER_PT = 8;
 /** Stars this much brighter than the limit are few enough to be named. */
-const NAMED_STAR_MARGIN_MAG = 3.2;
+const NAMED_STAR_MARGIN_MAG = 3.5;
 
 /** The faintest star to draw, which keeps the density of dots similar at every scale. */
 export function getLimitingMagnitude({ pointsPerDeg }: SkyProjection): number {

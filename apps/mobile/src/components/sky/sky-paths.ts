@@ -3,6 +3,9 @@ import type { PixelPoint } from '@nightdome/contracts';
 import type { SkyProjection } from './sky-projection.ts';
 import { isAboveHorizon, type SkyLine } from './sky-scene.ts';
 
+/** Larger gaps would make a figure of short lines look dashed. */
+const MAX_GAP_FRACTION = 0.12;
+
 export type Segment = [start: PixelPoint, end: PixelPoint];
 
 function formatPoint(x: number, y: number): string {
@@ -55,7 +58,10 @@ export function buildSegmentPath(
     const segment = projectSegment(line, projection);
     if (!segment) continue;
     const [start, end] = segment;
-    const gapFraction = Math.min(gapPt / Math.hypot(end.x - start.x, end.y - start.y), 0.25);
+    const gapFraction = Math.min(
+      gapPt / Math.hypot(end.x - start.x, end.y - start.y),
+      MAX_GAP_FRACTION,
+    );
     const gapX = (end.x - start.x) * gapFraction;
     const gapY = (end.y - start.y) * gapFraction;
     path += `M${formatPoint(start.x + gapX, start.y + gapY)}L${formatPoint(end.x - gapX, end.y - gapY)}`;

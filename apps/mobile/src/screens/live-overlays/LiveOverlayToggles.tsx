@@ -15,7 +15,6 @@ export function LiveOverlayToggles(props: LiveOverlayTogglesProps): ReactNode {
   const { layers, setLayers, lens, diagnosis } = state;
   return (
     <Stack role="group" aria-label={t('liveOverlays.title')}>
-      <LayerChips layers={OVERLAY_LAYERS} enabledLayers={layers} onChange={setLayers} />
       {lens === null && diagnosis && (
         <IssueNotice camera={props.camera} issue={describeDiagnosis(diagnosis)} />
       )}
@@ -26,6 +25,7 @@ export function LiveOverlayToggles(props: LiveOverlayTogglesProps): ReactNode {
           message={t('liveOverlays.waitingMessage')}
         />
       )}
+      <LayerChips layers={OVERLAY_LAYERS} enabledLayers={layers} onChange={setLayers} />
       <OverflightNotices {...state} />
     </Stack>
   );

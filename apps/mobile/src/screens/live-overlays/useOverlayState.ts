@@ -5,7 +5,6 @@ import {
   type OverflightSnapshot,
 } from '@nightdome/contracts';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { listOverflights } from '../../components/sky/scene-objects.ts';
 import type { OverflightObject } from '../../components/sky/sky-scene.ts';
 import { usePreference } from '../../hooks/usePreference.ts';
@@ -49,13 +48,9 @@ export function useOverlayState({ camera, image }: LiveOverlayTogglesProps): Ove
     formatTimestamp(timeMs),
   );
   const snapshot = overflightQuery.data;
-  const overflights = useMemo(
-    () =>
-      snapshot
-        ? listOverflights(snapshot.overflights, camera, timeMs - Date.parse(snapshot.at))
-        : [],
-    [snapshot, camera, timeMs],
-  );
+  const overflights = snapshot
+    ? listOverflights(snapshot.overflights, camera, timeMs - Date.parse(snapshot.at))
+    : [];
 
   return {
     layers,

@@ -24,7 +24,7 @@ export function CloudCard({ camera, skyNow, measuredAt }: CloudCardProps): React
     <Card title={t('skyNow.cloud.title')} accessibilityLabel={t('skyNow.cloud.title')}>
       <Stack gap="xxs">
         <Stack direction="row" gap="sm" align="baseline" isWrapping>
-          <Text variant="display">{formatPercent(cloudPct)}</Text>
+          {cloudPct !== null && <Text variant="display">{formatPercent(cloudPct)}</Text>}
           <Text variant="label" color="textSecondary">
             {cloudPct === null
               ? t('skyNow.notMeasured')

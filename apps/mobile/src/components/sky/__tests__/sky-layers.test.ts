@@ -24,7 +24,7 @@ it('keeps labels apart and inside the viewport at any latitude, time and zoom', 
         const labels = layOutLabels(
           { ...scene, hasGrid: true, hasCompass: true },
           createChartProjection(SIZE, { scale, x: 0, y: 0 }),
-        );
+        ).map(({ id, box }) => ({ id, ...box }));
         const overlappingLabels = labels.filter((a) =>
           labels.some(
             (b) =>

@@ -9,7 +9,7 @@ import type { LayerProps } from './layer-props.ts';
 
 /** Relative to the object's position. The shapes tell the kinds apart in red light. */
 const SYMBOL_PATHS: Record<OverflightObject['kind'], string> = {
-  satellite: 'm0 -3.5l3.5 3.5l-3.5 3.5l-3.5 -3.5z',
+  satellite: 'm0 -2.8l2.8 2.8l-2.8 2.8l-2.8 -2.8z',
   aircraft: 'm0 -4.5l4 7.5h-8z',
   balloon: 'm0 4a4 4 0 1 1 .01 0v5',
 };

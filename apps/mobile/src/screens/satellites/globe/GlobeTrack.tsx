@@ -7,14 +7,13 @@ import {
 import { type GroundTrack, MINUTE_MS, type PathPoint } from '@nightdome/contracts';
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
-import { estimateLabelWidth } from '../../../components/sky/label-layout.ts';
 import { SkyLabel } from '../../../components/sky/SkyLabel.tsx';
 import { buildLinePath, type GlobeView, projectPoint } from './globe-projection.ts';
 import { useGlobeColors } from './useGlobeColors.ts';
 
 /** Unselected tracks reach only this far from the satellite, which keeps the globe legible. */
 const SHORT_TRACK_MS = 12 * MINUTE_MS;
-const LABEL_GAP_PT = 7;
+const LABEL_GAP_PT = 11;
 
 interface GlobeTrackProps {
   track: GroundTrack;
@@ -51,7 +50,7 @@ export function GlobeTrack({ track, view, offsetMs, isSelected }: GlobeTrackProp
     view,
   );
   const subpoint = projectPoint(normalizeVector(current.positionEcefKm), view);
-  const labelOffsetPt = LABEL_GAP_PT + estimateLabelWidth(track.satName) / 2;
+  const isLabelOnLeft = marker !== null && marker.x > view.size * 0.55;
   const color = isSelected ? colors.selectedTrack : colors.track;
   const strokeProps = {
     fill: 'none',
@@ -79,7 +78,8 @@ export function GlobeTrack({ track, view, offsetMs, isSelected }: GlobeTrackProp
       )}
       {marker && isSelected && (
         <SkyLabel
-          x={marker.x + (marker.x > view.size * 0.55 ? -labelOffsetPt : labelOffsetPt)}
+          x={marker.x + (isLabelOnLeft ? -LABEL_GAP_PT : LABEL_GAP_PT)}
+          anchor={isLabelOnLeft ? 'end' : 'start'}
           y={marker.y}
           text={track.satName}
           colorRole="star"

@@ -22,10 +22,16 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.7;
 interface ChartViewProps {
   camera: Camera;
   accessory: ReactNode;
+  onScrollToChart: () => void;
   onOpenEvent: (meteor: SkyObject) => void;
 }
 
-export function ChartView({ camera, accessory, onOpenEvent }: ChartViewProps): ReactNode {
+export function ChartView({
+  camera,
+  accessory,
+  onScrollToChart,
+  onOpenEvent,
+}: ChartViewProps): ReactNode {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
   const windowSize = useWindowDimensions();
@@ -38,9 +44,13 @@ export function ChartView({ camera, accessory, onOpenEvent }: ChartViewProps): R
     maxStarMagnitude: MAX_STAR_MAGNITUDE,
   });
   const [selectedId, setSelectedId] = useState<string>();
-  const selectObject = useCallback(
-    (object: SkyObject | undefined) => setSelectedId(object?.id),
-    [],
+
+  const locateObject = useCallback(
+    (object: SkyObject) => {
+      setSelectedId(object.id);
+      onScrollToChart();
+    },
+    [onScrollToChart],
   );
   const selected = listNamedObjects(scene).find(({ id }) => id === selectedId);
   const height = Math.min(windowSize.width, windowSize.height * MAX_WINDOW_HEIGHT_FRACTION);
@@ -55,7 +65,7 @@ export function ChartView({ camera, accessory, onOpenEvent }: ChartViewProps): R
               scene={scene}
               timeMs={celestialTimeMs}
               selected={selected}
-              onSelect={selectObject}
+              onSelect={(object) => setSelectedId(object?.id)}
               accessory={accessory}
             />
           </View>
@@ -85,7 +95,7 @@ export function ChartView({ camera, accessory, onOpenEvent }: ChartViewProps): R
         <ObjectLists
           camera={camera}
           scene={scene}
-          onSelect={selectObject}
+          onSelect={locateObject}
           onOpenEvent={onOpenEvent}
         />
       </Stack>
