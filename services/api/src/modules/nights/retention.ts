@@ -101,7 +101,8 @@ export const purgeNightJob: JobDefinition<{ nightId: string }> = {
       .get();
     if (!night || hasPendingImages(context, night)) return;
 
-    updateNight(context, nightId, { isPurged: true });
+    // A night with only daytime frames can still be built, as when an archive is imported in parts.
+    updateNight(context, nightId, { isPurged: night.productVersion !== null });
     await removeWorkDirectory(context.config.dataDirectory, night);
     const stripImageIds = new Set(findNightDetails(context, nightId)?.strip.map(({ id }) => id));
     const expiredImages = listExpiredImages(context, night);

@@ -42,7 +42,7 @@ export const nights = sqliteTable(
     isImporting: integer({ mode: 'boolean' }).notNull().default(false),
     /** Frames have arrived since retention last ran on this night. */
     hasPurgeableFiles: integer({ mode: 'boolean' }).notNull().default(false),
-    /** Retention has removed frames, so the products can never be built again. */
+    /** Retention has removed the frames of the products, which can never be built again. */
     isPurged: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [

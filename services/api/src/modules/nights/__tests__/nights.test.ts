@@ -212,10 +212,21 @@ describe('retention', () => {
     expect(existsSync(getWorkDirectory(server.dataDirectory, purged))).toBe(false);
   });
 
+  it('builds an expired night whose daytime frames were purged before the others arrived', async () => {
+    const owner = createOwner(server, '2026-03-01T12:00:00Z');
+    await owner.ingestFrames('2026-01-15T13:00:00Z', [0, 1]);
+    await finishBuilds(server);
+    await server.advanceTime(HOUR_MS);
+    await owner.ingestFrames(EVENING, [2, 3, 4]);
+    await finishBuilds(server);
+
+    expect((await owner.getNight()).timeline?.frameOffsetsMs).toHaveLength(3);
+  });
+
   it('accepts uploads and pages through the nights while a large archive is purged', async () => {
     const owner = createOwner(server, MORNING);
     const nightIds = insertArchiveRows(server.context, owner.camera, 12, 1000);
-    updateNight(server.context, nightIds[11], { hasPurgeableFiles: true });
+    updateNight(server.context, nightIds[11], { hasPurgeableFiles: true, productVersion: 1 });
     const purge = server.advanceTime(HOUR_MS);
     await expect
       .poll(() => findNight(server.context, nightIds[11]).isPurged, {
