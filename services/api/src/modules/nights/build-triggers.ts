@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
 import { and, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
@@ -50,15 +50,17 @@ export function requestPreview(context: ServerContext, night: NightRow): NightRo
   return runTransaction(context.database, () => scheduleBuild(context, night, nowMs, 'normal'));
 }
 
-/** Gives the current night the dusk and dawn of the new location of `camera`. */
+/** Gives the nights that are current at the old or the new location of `camera` the new times. */
 export function relocateCurrentNights(context: ServerContext, camera: CameraRow): void {
-  const currentNights = context.database
+  const nowMs = context.clock.getTimeMs();
+  const recentNights = context.database
     .select()
     .from(nights)
-    .where(and(eq(nights.cameraId, camera.id), gt(nights.endMs, context.clock.getTimeMs())))
+    .where(and(eq(nights.cameraId, camera.id), gt(nights.endMs, nowMs - DAY_MS)))
     .all();
-  for (const { id, date } of currentNights) {
+  for (const { id, date, endMs } of recentNights) {
     const interval = getNightIntervalOfDate(camera, camera.timeZone, date);
+    if (Math.max(endMs, interval.endMs) <= nowMs) continue;
     const night = updateNight(context, id, getNightTimes(camera, interval));
     if (night.buildDueAtMs !== null) scheduleBuild(context, night, getProductInterval(night).endMs);
   }

@@ -171,6 +171,17 @@ describe('night boundaries', () => {
     await owner.client.patch(`/cameras/${owner.camera.id}`).send({ lon: 1.37208 }).expect(200);
     expect((Date.parse((await owner.getNight()).dawnAt) - dawnMs) / HOUR_MS).toBeCloseTo(1);
   });
+
+  it('reopen the night that a corrected sign of the longitude makes current again', async () => {
+    const owner = createOwner(server, '2026-01-16T06:00:00Z', { lat: 45.5, lon: 122.6 });
+    ensureNight(server.context, owner.camera, server.clock.timeMs - 12 * HOUR_MS);
+    await owner.client.patch(`/cameras/${owner.camera.id}`).send({ lon: -122.6 }).expect(200);
+    expect(await owner.getNight()).toMatchObject({
+      date: '2026-01-15',
+      isInProgress: true,
+      duskAt: expect.stringContaining('2026-01-16T01:2'),
+    });
+  });
 });
 
 describe('retention', () => {
