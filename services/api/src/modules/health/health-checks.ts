@@ -38,6 +38,13 @@ const CAPTURE_FAILURE_HINTS: Record<CaptureFailure, string> = {
   streamFailed: 'The image sensor keeps failing. Check its cable and the power supply.',
 };
 
+const UPLOAD_REFUSAL_HINTS: Partial<Record<ErrorCode, string>> = {
+  VALIDATION_FAILED:
+    'The server does not understand what the camera sends. Update both to the same release.',
+  PAYLOAD_TOO_LARGE:
+    'The server refuses images of this size. Ask whoever runs it to raise the upload limit of its proxy.',
+};
+
 const FETCH_ERROR_HINTS: Partial<Record<ErrorCode, string>> = {
   SOURCE_UNREACHABLE:
     'The address does not answer. Check that the camera is on and reachable from the internet.',
@@ -91,6 +98,7 @@ export function checkBoard(cpuTempC: number | null, clockOffsetMs: number | null
 export function checkHeartbeat(heartbeat: Heartbeat): HealthHints {
   const { captureStall, queuedUploadCount, uploadErrorCode } = heartbeat;
   const isServerFull = uploadErrorCode === 'STORAGE_FULL';
+  const refusalHint = uploadErrorCode && UPLOAD_REFUSAL_HINTS[uploadErrorCode];
   return {
     UNDERVOLTAGE:
       heartbeat.isUndervoltage &&
@@ -101,11 +109,10 @@ export function checkHeartbeat(heartbeat: Heartbeat): HealthHints {
         ? CAPTURE_FAILURE_HINTS[captureStall.cause]
         : `No image for ${formatDuration(captureStall.durationMs)}. Capture was restarted; if this continues, check the sensor's cable.`),
     SERVER_STORAGE_FULL: isServerFull && FETCH_ERROR_HINTS.STORAGE_FULL,
-    UPLOAD_REFUSED:
-      uploadErrorCode === 'VALIDATION_FAILED' &&
-      'The server does not understand what the camera sends. Update both to the same release.',
+    UPLOAD_REFUSED: refusalHint,
     UPLOAD_DELAYED:
       !isServerFull &&
+      !refusalHint &&
       queuedUploadCount > MAX_QUEUED_UPLOAD_COUNT &&
       `${queuedUploadCount} uploads are waiting on the camera. If the number keeps growing, improve its Wi-Fi signal.`,
     DISK_SPACE_LOW:

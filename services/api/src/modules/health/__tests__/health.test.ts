@@ -76,6 +76,7 @@ describe('health', () => {
     [{ queuedUploadCount: 90 }, 'UPLOAD_DELAYED', '90 uploads'],
     [{ queuedUploadCount: 90, uploadErrorCode: 'STORAGE_FULL' }, 'SERVER_STORAGE_FULL', 'server'],
     [{ uploadErrorCode: 'VALIDATION_FAILED' }, 'UPLOAD_REFUSED', 'same release'],
+    [{ queuedUploadCount: 90, uploadErrorCode: 'PAYLOAD_TOO_LARGE' }, 'UPLOAD_REFUSED', 'proxy'],
     [{ hasHeaterFault: true }, 'DEW_HEATER_FAILED', 'GPIO'],
     [{ dewHeaterOn: null, dewPointSpreadC: 0.4 }, 'DEW_RISK', 'dew heater'],
   ])('reports %j as %s', async (changes, code, expectedHint) => {
