@@ -79,15 +79,15 @@ function createPlacement(
   };
 }
 
-/** Two named frames may have equal bytes; an unnamed one is the same frame as any with its bytes. */
+/** Equal bytes mean the same frame, unless one sender gave them two names. */
 function findSameContent(
   { database }: ServerContext,
   cameraId: string,
   contentHash: string,
-  senderKey: string | undefined,
+  { senderKey, timeSource }: IncomingImage,
 ): ImageRow | undefined {
   const image = getSameContentQuery(database).get({ cameraId, contentHash });
-  return senderKey && image?.senderKey ? undefined : image;
+  return senderKey && image?.senderKey && image.timeSource === timeSource ? undefined : image;
 }
 
 /**
@@ -123,7 +123,7 @@ export async function ingestImage(
   };
   const findDuplicate = (): IngestResult | undefined => {
     const image =
-      findImage(context, values.id) ?? findSameContent(context, camera.id, contentHash, senderKey);
+      findImage(context, values.id) ?? findSameContent(context, camera.id, contentHash, incoming);
     return image && { image, isDuplicate: true };
   };
   const insertImage = (): IngestResult => {

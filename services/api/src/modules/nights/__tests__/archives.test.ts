@@ -256,4 +256,24 @@ describe('import-images', () => {
     expect(probeVideo(getUrlFilePath(server, night.timelapseUrl)).frameCount).toBe(8);
     expect(readdirSync(directory)).toHaveLength(10);
   });
+
+  it('keeps equal files of different times, but not a frame that the camera uploaded', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.close);
+    const { camera } = createOwner(server, '2026-01-16T08:00:00Z');
+    const [uploadedJpeg, repeatedJpeg] = await Promise.all(
+      [0, 1].map((shiftPx) => createSkyJpeg({ shiftPx })),
+    );
+    await server.ingestFrame(camera, { bytes: uploadedJpeg });
+    const directory = createTestDirectory();
+    for (const [index, jpeg] of [uploadedJpeg, repeatedJpeg, repeatedJpeg].entries()) {
+      writeArchiveFile(directory, `image-20260115120${index}00.jpg`, jpeg);
+    }
+    vi.stubEnv('DATA_DIRECTORY', server.dataDirectory).stubEnv('MIN_FREE_DISK_MB', '1');
+
+    expect(await importImages(directory, { cameraId: camera.id })).toMatchObject({
+      importedCount: 2,
+      duplicateCount: 1,
+    });
+  });
 });

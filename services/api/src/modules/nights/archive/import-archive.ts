@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { ApiError, type ErrorCode } from '@nightdome/contracts';
 import type { ServerContext } from '../../../context.ts';
 import type { CameraRow } from '../../cameras/tables.ts';
@@ -33,6 +34,11 @@ async function importFrame(
     const { isDuplicate } = await ingestImage(context, camera, {
       ...frame,
       bytes,
+      // The length lets a complete copy follow a truncated one of the same name.
+      senderKey:
+        frame.timeSource === 'fileName'
+          ? `${path.basename(frame.file)} ${bytes.length}`
+          : undefined,
       isArchive: true,
     });
     return isDuplicate ? 'duplicate' : 'imported';
