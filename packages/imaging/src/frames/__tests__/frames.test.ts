@@ -117,6 +117,18 @@ describe('encoding and decoding', () => {
     expect(await decodeFrame(png)).toEqual(frame);
   });
 
+  it('decodes a JPEG with padding between its markers, unless it is also truncated', async () => {
+    const jpeg = Buffer.from(await encodeJpeg(createFrame(200, 100, 3, (x, y) => (x * y) % 256)));
+    const offset = jpeg.indexOf(Buffer.from([0xff, 0xda]));
+    const padded = Buffer.concat([
+      jpeg.subarray(0, offset),
+      Buffer.alloc(2),
+      jpeg.subarray(offset),
+    ]);
+    expect(await decodeFrame(padded)).toEqual(await decodeFrame(jpeg));
+    await expect(decodeFrame(padded.subarray(0, padded.length / 2))).rejects.toThrow();
+  });
+
   it('rejects a truncated JPEG', async () => {
     const jpeg = await encodeJpeg(createFrame(200, 100, 3, (x, y) => (x * y) % 256));
     await expect(decodeFrame(jpeg.subarray(0, jpeg.length / 2))).rejects.toThrow();
