@@ -33,6 +33,21 @@ it('on a full disk deletes stray files, refuses the frame and keeps the stored o
   expect((await fetch(images[0].url)).status).toBe(200);
 });
 
+it('answers reads while the database has no room to record a session use or a preview', async () => {
+  const { camera } = await createCameraWithFrame();
+  const { $client } = server.context.database;
+  $client.function('throw_disk_full', () => {
+    throw Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
+  });
+  $client.exec(`update sessions set last_used_at_ms = last_used_at_ms - ${2 * DAY_MS};
+    create trigger full_sessions before update on sessions begin select throw_disk_full(); end;
+    create trigger full_nights before update on nights begin select throw_disk_full(); end`);
+  onTestFinished(() => void $client.exec('drop trigger full_sessions; drop trigger full_nights'));
+
+  const { body } = await owner.client.get(`/nights?cameraId=${camera.id}`).expect(200);
+  expect(body.items).toMatchObject([{ imageCount: 1, isInProgress: true, isUpdating: false }]);
+});
+
 it('replaces a worker thread that dies during a frame, and processes that frame', async () => {
   const { camera, listImages } = await createCameraWithFrame();
   const thread = server.context.workers.getThread(camera.id);

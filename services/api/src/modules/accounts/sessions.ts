@@ -3,6 +3,7 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { definePreparedQuery } from '../../database/prepared-queries.ts';
 import { generateToken, hashToken } from '../../security/secrets.ts';
+import { ignoreFullDisk } from '../media/disk-space.ts';
 import { sessions, type UserRow, users } from './tables.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
@@ -43,7 +44,13 @@ export function findSession(
   });
   if (!session) return null;
   if (nowMs - session.lastUsedAtMs > DAY_MS) {
-    database.update(sessions).set({ lastUsedAtMs: nowMs }).where(eq(sessions.id, sessionId)).run();
+    ignoreFullDisk(() =>
+      database
+        .update(sessions)
+        .set({ lastUsedAtMs: nowMs })
+        .where(eq(sessions.id, sessionId))
+        .run(),
+    );
   }
   return { user: session.user, sessionId };
 }

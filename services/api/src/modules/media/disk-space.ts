@@ -12,6 +12,16 @@ export function isDiskFullError(error: unknown): boolean {
   return DISK_FULL_CODES.includes((error as NodeJS.ErrnoException | null)?.code ?? '');
 }
 
+/** Runs the incidental `write` of a read request, which must still be answered on a full disk. */
+export function ignoreFullDisk<Result>(write: () => Result): Result | undefined {
+  try {
+    return write();
+  } catch (error) {
+    if (!isDiskFullError(error)) throw error;
+    return undefined;
+  }
+}
+
 export async function deleteStrayFiles(dataDirectory: string): Promise<void> {
   const directory = getTemporaryDirectory(dataDirectory);
   for (const fileName of await readdir(directory)) {

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import type { ImageRow } from '../images/tables.ts';
+import { ignoreFullDisk } from '../media/disk-space.ts';
 import { getNightIntervalOfDate } from '../sites/local-time.ts';
 import { BUILD_DEBOUNCE_MS, scheduleBuild } from './build-products-job.ts';
 import { getNightTimes } from './ensure-night.ts';
@@ -47,7 +48,8 @@ export function requestPreview(context: ServerContext, night: NightRow): NightRo
     night.buildDueAtMs === getProductInterval(night).endMs &&
     nowMs - (night.builtAtMs ?? 0) >= MIN_PREVIEW_INTERVAL_MS;
   if (!isDue) return night;
-  return runTransaction(context.database, () => scheduleBuild(context, night, nowMs, 'normal'));
+  const schedulePreview = (): NightRow => scheduleBuild(context, night, nowMs, 'normal');
+  return ignoreFullDisk(() => runTransaction(context.database, schedulePreview)) ?? night;
 }
 
 /** Gives the nights that are current at the old or the new location of `camera` the new times. */
