@@ -22,6 +22,20 @@ function throwSignatureError(): never {
   );
 }
 
+function decryptApiKey(
+  { config, logger }: ServerContext,
+  cameraId: string,
+  encrypted: string,
+): string {
+  try {
+    return decryptSecret(config.secretKey, encrypted);
+  } catch {
+    const message = "The camera's API key was stored under another SECRET_KEY";
+    logger.error({ cameraId }, message);
+    throw new ApiError('SIGNATURE_INVALID', message);
+  }
+}
+
 /** Starts verifying the `bearerToken` (`user:mac`), against the time at which the request began. */
 export function startSignatureCheck(
   context: ServerContext,
@@ -31,7 +45,7 @@ export function startSignatureCheck(
   const [user, mac = ''] = bearerToken.split(':');
   const camera = findActiveCamera(context, cameraId);
   if (!camera?.encryptedApiKey || camera.apiUser !== user) throwSignatureError();
-  const apiKey = decryptSecret(context.config.secretKey, camera.encryptedApiKey);
+  const apiKey = decryptApiKey(context, cameraId, camera.encryptedApiKey);
   const windowIndex = Math.floor(context.clock.getTimeMs() / SIGNATURE_WINDOW_MS);
   return {
     camera,

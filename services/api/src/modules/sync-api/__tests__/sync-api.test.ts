@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { ApiError, MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
 import fc from 'fast-check';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createTestJpeg, startTestServer } from '../../../__tests__/test-server.ts';
 import { getActiveCamera } from '../../cameras/camera-queries.ts';
 import { getTemporaryDirectory } from '../../media/media-files.ts';
@@ -67,6 +67,15 @@ describe('uploads', () => {
         gain: 22,
       },
     ]);
+  });
+
+  it('names a changed SECRET_KEY as the cause of a refusal', async () => {
+    const { config } = server.context;
+    const { secretKey } = config;
+    config.secretKey = `${secretKey}-changed`;
+    onTestFinished(() => void (config.secretKey = secretKey));
+    await putImage().expect(403);
+    expect(server.logLines.join('')).toContain('another SECRET_KEY');
   });
 
   it('acknowledges other assets, empty media and excluded frames without storing them', async () => {
