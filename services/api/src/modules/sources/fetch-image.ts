@@ -3,6 +3,7 @@ import { buffer as readStream } from 'node:stream/consumers';
 import { ApiError, MAX_IMAGE_BYTES } from '@nightdome/contracts';
 import type { AxiosResponse } from 'axios';
 import { type ConnectionPolicy, createGuardedAgents } from './guarded-agents.ts';
+import { measureSourceClockOffsetMs } from './source-clock.ts';
 
 const MAX_REDIRECT_COUNT = 5;
 
@@ -13,6 +14,7 @@ export interface CacheValidators {
 
 export interface FetchedImage extends CacheValidators {
   bytes: Buffer;
+  clockOffsetMs: number | null;
 }
 
 export interface FetchOptions extends ConnectionPolicy {
@@ -62,6 +64,8 @@ export async function fetchImage(url: string, options: FetchOptions): Promise<Fe
   signal.addEventListener('abort', abortExchange);
   const agents = createGuardedAgents(options);
   try {
+    // A Date header comes from an operating system's clock, so it is compared with this one's.
+    const sentAtMs = Date.now();
     const reply = await axios.get<Readable>(url, {
       ...agents,
       proxy: false,
@@ -83,6 +87,7 @@ export async function fetchImage(url: string, options: FetchOptions): Promise<Fe
     if (validators && reply.status === 304) return null;
     assertImageReply(reply);
     return {
+      clockOffsetMs: measureSourceClockOffsetMs(reply.headers, sentAtMs, Date.now()),
       bytes: await readStream(reply.data),
       etag: reply.headers.etag ?? null,
       lastModified: reply.headers['last-modified'] ?? null,

@@ -45,7 +45,7 @@ async function ingestFetchedImage(
   context: ServerContext,
   camera: CameraRow,
   source: ImageSourceRow,
-  { bytes, ...validators }: FetchedImage,
+  { bytes, clockOffsetMs, ...validators }: FetchedImage,
 ): Promise<Partial<ImageSourceRow>> {
   const contentHash = hash('sha256', bytes, 'base64url');
   if (contentHash === source.contentHash) return validators;
@@ -60,6 +60,8 @@ async function ingestFetchedImage(
     exifTime,
     exposureMs,
   });
+  if (clockOffsetMs !== camera.clockOffsetMs)
+    updateCameraRow(context, camera.id, { clockOffsetMs });
   const { image } = await ingestImage(context, camera, { bytes, ...captureTime });
   // The same placard returns every morning. Its bytes are known, but the change is a sign of life.
   if (image.skipReason === 'placard') {

@@ -156,6 +156,24 @@ describe('polling', () => {
     });
   });
 
+  it.each([
+    ['a slow clock', -90, {}, -90],
+    ['a fast clock', 90, {}, 90],
+    ['a correct clock', 0, {}, 0],
+    ['a cached reply', -90, { Age: '90' }, null],
+  ])('measures the clock offset of %s', async (_name, shiftS, headers, expectedOffsetS) => {
+    const jpeg = await createTestJpeg();
+    const imageUrl = await serveDuringTest((_request, response) => {
+      const date = new Date(Date.now() + shiftS * SECOND_MS).toUTCString();
+      response.writeHead(200, { 'Content-Type': 'image/jpeg', Date: date, ...headers }).end(jpeg);
+    });
+    const { body: camera } = await addCamera({ imageUrl }).expect(201);
+    expect((await client.get(`/cameras/${camera.id}/health`)).body).toMatchObject({
+      clockOffsetMs: expectedOffsetS && expect.closeTo(expectedOffsetS * SECOND_MS, -4.5),
+      issues: expectedOffsetS ? [{ code: 'CLOCK_OFFSET' }] : [],
+    });
+  });
+
   it('does not count republished bytes as seen', async () => {
     const { source, getCamera, listImages } = await startPolledCamera();
     source.publishImage(source.bytes);
