@@ -87,6 +87,8 @@ export const cameraChangesSchema = z
     imageUrl: httpUrlSchema,
     baseUrl: httpUrlSchema,
     certificateFingerprint: certificateFingerprintSchema,
+    /** Replaces the key of a Type A camera, which cannot be read back. */
+    apiKey: apiKeySchema,
   })
   .partial();
 export type CameraChanges = z.infer<typeof cameraChangesSchema>;
@@ -119,7 +121,7 @@ export const cameraRoutes = {
     method: 'PATCH',
     path: '/cameras/:id',
     access: 'user',
-    summary: 'Change the name, location, address or sharing switches',
+    summary: 'Change the name, location, address, API key or sharing switches',
     body: cameraChangesSchema,
     response: cameraSchema,
   },

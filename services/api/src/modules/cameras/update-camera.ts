@@ -1,7 +1,7 @@
 import { ApiError, type CameraChanges } from '@nightdome/contracts';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
-import { generateId } from '../../security/secrets.ts';
+import { encryptSecret, generateId } from '../../security/secrets.ts';
 import { findTimeZone } from '../sites/local-time.ts';
 import { startPolling, validateSource } from '../sources/connect-source.ts';
 import { getActiveCamera, updateCameraRow } from './camera-queries.ts';
@@ -23,15 +23,15 @@ function generateSlug(name: string): string {
 export async function updateCamera(
   context: ServerContext,
   camera: CameraRow,
-  changes: CameraChanges,
+  { apiKey, ...changes }: CameraChanges,
 ): Promise<CameraRow> {
   if (
     (changes.imageUrl && camera.kind !== 'typeB') ||
-    (changes.baseUrl && camera.kind !== 'typeA')
+    ((changes.baseUrl || apiKey) && camera.kind !== 'typeA')
   ) {
     throw new ApiError(
       'CAMERA_KIND_UNSUPPORTED',
-      `imageUrl applies to typeB and baseUrl to typeA; this camera's kind is ${camera.kind}`,
+      `imageUrl applies to typeB, and baseUrl and apiKey to typeA; this camera's kind is ${camera.kind}`,
     );
   }
   const namesAddress = ADDRESS_FIELDS.some((key) => changes[key]);
@@ -42,6 +42,7 @@ export async function updateCamera(
     const merged = { ...previous, ...changes };
     const current = updateCameraRow(context, camera.id, {
       ...changes,
+      ...(apiKey && { encryptedApiKey: encryptSecret(context.config.secretKey, apiKey) }),
       timeZone: findTimeZone(merged),
       slug: merged.slug ?? (merged.publicPage ? generateSlug(merged.name) : null),
     });

@@ -69,6 +69,17 @@ describe('uploads', () => {
     ]);
   });
 
+  it('accepts only the new key once the owner has replaced it', async () => {
+    const key = 'replacement-key';
+    const reply = await owner.client
+      .patch(`/cameras/${camera.id}`)
+      .send({ apiKey: key })
+      .expect(200);
+    expect(reply.text).not.toContain(key);
+    await putImage().expect(403);
+    await putImage({}, { key }).expect(200);
+  });
+
   it('names a changed SECRET_KEY as the cause of a refusal', async () => {
     const { config } = server.context;
     const { secretKey } = config;
