@@ -1,4 +1,5 @@
 import { DAY_MS, type LensModel, MINUTE_MS, type Site } from '@nightdome/contracts';
+import type { WhiteBalance } from '../cloud/white-balance.ts';
 import { createFlatField, type FlatField } from '../photometry/flat-field.ts';
 import type { ZeroPointRecord } from '../photometry/zero-point-history.ts';
 import {
@@ -39,6 +40,7 @@ export interface CameraProfile {
   view: SkyView | null;
   fixedSources: FixedSourceMap;
   flatField: FlatField;
+  whiteBalance: WhiteBalance;
   zeroPoints: ZeroPointRecord[];
   /** Running mean of `getLinearAdvantageMag`; null before the first clear frame. */
   linearAdvantageMag: number | null;
@@ -59,6 +61,7 @@ function createProfile(format: string, site: Site | null): CameraProfile {
     view: null,
     fixedSources: createFixedSourceMap(),
     flatField: createFlatField(),
+    whiteBalance: { neutralRatio: 1 },
     zeroPoints: [],
     linearAdvantageMag: null,
     lastClearSampleAtMs: null,

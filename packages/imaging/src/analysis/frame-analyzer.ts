@@ -47,7 +47,13 @@ export class FrameAnalyzer {
     const night = starField && measureNight(profile, scene, starField);
     const cloud = night
       ? night.cloud
-      : measureDayCloud(input.frame, lens ?? view.approximateLens, view.mask);
+      : measureDayCloud(
+          input.frame,
+          lens ?? view.approximateLens,
+          view.mask,
+          profile.whiteBalance,
+          scene.sun?.altitudeDeg ?? null,
+        );
 
     const cloudPct = cloud?.cloudPct ?? null;
     const context = createFrameContext(scene, { view, lens, starField, cloudPct });

@@ -64,8 +64,9 @@ function hasHindcastSkill(snapshots: CloudSnapshot[], velocity: PlaneVector): bo
     const [predictedPct] = extrapolateChangesPct(start, velocity, [newest.timeMs - start.timeMs]);
     return { predictedPct, actualPct: getCoverPct(newest) - getCoverPct(start) };
   });
+  // Agreement closer than the measurement's noise is chance, so it earns no credit.
   const errorPct = sum(hindcasts, ({ predictedPct, actualPct }) =>
-    Math.abs(predictedPct - actualPct),
+    Math.max(Math.abs(predictedPct - actualPct), MIN_CHANGE_PCT),
   );
   return (
     errorPct < MAX_HINDCAST_ERROR_RATIO * sum(hindcasts, ({ actualPct }) => Math.abs(actualPct))
