@@ -44,3 +44,13 @@ export function erodeSeries(values: readonly number[], radius: number): number[]
 export function dilateSeries(values: readonly number[], radius: number): number[] {
   return applyExtremumFilter(values, radius, 1);
 }
+
+/** Running mean over 2 · `radius` + 1 values. */
+export function applyMeanFilter(values: readonly number[], radius: number): number[] {
+  return values.map((_value, center) => {
+    let sum = 0;
+    for (let index = center - radius; index <= center + radius; index++)
+      sum += values[Math.min(values.length - 1, Math.max(0, index))];
+    return sum / (2 * radius + 1);
+  });
+}

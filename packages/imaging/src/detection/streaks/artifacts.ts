@@ -4,11 +4,12 @@ import { type CrossSection, getFlankLevel, samplePlane } from './cross-section.t
 import { fitCurve, getCurveLengthPx, getCurvePoint, getCurvePositionPx } from './curve.ts';
 import { isAuroralRay, isDiffuse, isDistantCloud, isOverexposedSky } from './diffuse-lines.ts';
 import { isGlareSpike } from './glare.ts';
-import type { Streak } from './measure-streak.ts';
+import type { ModeledStreak, Streak } from './measure-streak.ts';
 import { isOutsideSky } from './open-sky.ts';
 import { getRidgeSigma } from './ridge-map.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { measureCentroids } from './trace-curve.ts';
+import { isDistinctTrail } from './trail-model.ts';
 
 const MIN_TOTAL_SIGMA = 15;
 const MAX_EDGE_RATIO = 1;
@@ -158,27 +159,32 @@ function isBranch(streak: Streak, scene: StreakScene): boolean {
   return false;
 }
 
+/** Judge a line by its position and connections, which a good model fit cannot overrule. */
+const POSITION_TESTS: ArtifactTest[] = [isOutsideSky, isGlareSpike, isBranch];
 /** Cheapest first. */
-const ARTIFACT_TESTS: ArtifactTest[] = [
+const SHAPE_TESTS: ArtifactTest[] = [
   isDiffuse,
   isDistantCloud,
   isAuroralRay,
   isOverexposedSky,
-  isOutsideSky,
   isEdge,
   hasUnevenSurround,
-  isGlareSpike,
   isInClutter,
-  isBent,
-  isBranch,
 ];
 
 /** Whether `streak` is a continuous line rather than noise or a row of stars. */
-export function isContinuousLine(streak: Streak, scene: StreakScene): boolean {
+export function isContinuousLine(streak: ModeledStreak, scene: StreakScene): boolean {
+  if (streak.cleanTrail) return true;
   return streak.totalSigma >= MIN_TOTAL_SIGMA && !isStarChain(streak, scene);
 }
 
 /** Whether a continuous line is anything other than the trail of a point of light in the sky. */
-export function isArtifact(streak: Streak, scene: StreakScene): boolean {
-  return ARTIFACT_TESTS.some((test) => test(streak, scene));
+export function isArtifact(streak: ModeledStreak, scene: StreakScene): boolean {
+  if (streak.hasPoorFit) return true;
+  const isPositive = (test: ArtifactTest): boolean => test(streak, scene);
+  return (
+    (!streak.cleanTrail && SHAPE_TESTS.some(isPositive)) ||
+    (!isDistinctTrail(streak.cleanTrail) && isBent(streak, scene)) ||
+    POSITION_TESTS.some(isPositive)
+  );
 }

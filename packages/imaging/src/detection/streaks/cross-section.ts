@@ -51,7 +51,7 @@ export function getFlankLevel({ leftLevel, rightLevel }: CrossSection): number {
   return (leftLevel + rightLevel) / 2;
 }
 
-function sampleAcross(
+export function sampleAcross(
   plane: LuminancePlane,
   center: PixelPoint,
   axis: PixelPoint,

@@ -1,4 +1,6 @@
+import type { PixelPoint } from '@nightdome/contracts';
 import type { FrameContext } from '../../analysis/frame-context.ts';
+import type { LuminancePlane } from '../../luminance/luminance-plane.ts';
 import { getMedian } from '../series.ts';
 import { samplePlane } from './cross-section.ts';
 import { isMoonBright } from './glare.ts';
@@ -7,9 +9,14 @@ import type { StreakSeed } from './ridge-map.ts';
 import { SATURATION_LEVEL } from './saturated-areas.ts';
 import type { StreakScene } from './streak-scene.ts';
 
-const SEED_POSITIONS_PX = [-3, 0, 3];
+const SEED_SAMPLE_STEP_PX = 3;
 const SEED_FLANK_OFFSET_PX = 4;
 const MAX_SEED_CONTRAST_GROWTH = 1.5;
+/** One star width from its centre line, a sharp trail has lost this share of its contrast. */
+const MIN_SHARP_SEED_FALLOFF = 0.55;
+/** Unevenness of the sky beside a wider seed, as fractions of the seed's contrast. */
+const MAX_SEED_STEP_RATIO = 0.6;
+const MAX_SEED_CURVATURE_RATIO = 0.15;
 const MAX_CLEAR_CLOUD_PCT = 2;
 const MIN_CLOUD_LAYER_PCT = 20;
 /** Brightness of a wisp of cloud above the sky, divided by that of the sky. */
@@ -45,34 +52,64 @@ function hasCloudContrast(streak: Streak, context: FrameContext): boolean {
   return streak.peak < maxContrast * getBrighterFlankLevel(streak);
 }
 
+export function hasCloudLayer({ context }: StreakScene): boolean {
+  return (context.cloudPct ?? 0) >= MIN_CLOUD_LAYER_PCT;
+}
+
 /** Moonlight also shows wisps that are too small and thin to count towards `cloudPct`. */
-function canBeCloud(streak: Streak, { context }: StreakScene): boolean {
+export function canBeCloud(streak: Streak, { context }: StreakScene): boolean {
   const isCloudy = (context.cloudPct ?? Infinity) > MAX_CLEAR_CLOUD_PCT;
   return (isCloudy || isMoonBright(context)) && hasCloudContrast(streak, context);
 }
 
-/** A cheap test before tracing: the crest of a cloud keeps falling beyond a streak's flanks. */
-export function isBroadSeed({ plane }: StreakScene, { x, y, angleRad }: StreakSeed): boolean {
-  const cosine = Math.cos(angleRad);
-  const sine = Math.sin(angleRad);
-  const getLevel = (acrossPx: number): number => {
-    let sum = 0;
-    for (const alongPx of SEED_POSITIONS_PX) {
-      sum += samplePlane(
-        plane,
-        x + alongPx * cosine - acrossPx * sine,
-        y + alongPx * sine + acrossPx * cosine,
-      );
-    }
-    return sum / SEED_POSITIONS_PX.length;
-  };
-  const centerLevel = getLevel(0);
-  const getContrast = (offsetPx: number): number =>
-    centerLevel - (getLevel(offsetPx) + getLevel(-offsetPx)) / 2;
+/** Mean level of a short line along `axis`, `offsetPx` to one side of `seed`. */
+function measureSeedLevel(
+  plane: LuminancePlane,
+  seed: PixelPoint,
+  axis: PixelPoint,
+  offsetPx: number,
+): number {
+  const x = seed.x - offsetPx * axis.y;
+  const y = seed.y + offsetPx * axis.x;
+  const stepX = SEED_SAMPLE_STEP_PX * axis.x;
+  const stepY = SEED_SAMPLE_STEP_PX * axis.y;
   return (
-    centerLevel < SATURATION_LEVEL &&
-    getContrast(2 * SEED_FLANK_OFFSET_PX) >
-      MAX_SEED_CONTRAST_GROWTH * getContrast(SEED_FLANK_OFFSET_PX)
+    (samplePlane(plane, x - stepX, y - stepY) +
+      samplePlane(plane, x, y) +
+      samplePlane(plane, x + stepX, y + stepY)) /
+    3
+  );
+}
+
+function measureSeedFlanks(
+  plane: LuminancePlane,
+  seed: PixelPoint,
+  axis: PixelPoint,
+  offsetPx: number,
+): number {
+  return (
+    (measureSeedLevel(plane, seed, axis, offsetPx) +
+      measureSeedLevel(plane, seed, axis, -offsetPx)) /
+    2
+  );
+}
+
+/** A cheap test before tracing: the crest of a cloud is wide, and the sky beside it uneven. */
+export function isBroadSeed({ plane, starWidthPx }: StreakScene, seed: StreakSeed): boolean {
+  const axis = { x: Math.cos(seed.angleRad), y: Math.sin(seed.angleRad) };
+  const centerLevel = measureSeedLevel(plane, seed, axis, 0);
+  if (centerLevel >= SATURATION_LEVEL) return false;
+  const skyLevel = measureSeedFlanks(plane, seed, axis, 2 * SEED_FLANK_OFFSET_PX);
+  const contrast = centerLevel - skyLevel;
+  const innerContrast = centerLevel - measureSeedFlanks(plane, seed, axis, SEED_FLANK_OFFSET_PX);
+  if (contrast > MAX_SEED_CONTRAST_GROWTH * innerContrast) return true;
+  const falloff = centerLevel - measureSeedFlanks(plane, seed, axis, starWidthPx);
+  if (falloff > MIN_SHARP_SEED_FALLOFF * innerContrast || contrast > skyLevel) return false;
+  const step = 2 * (measureSeedLevel(plane, seed, axis, 2 * SEED_FLANK_OFFSET_PX) - skyLevel);
+  const curvature = measureSeedFlanks(plane, seed, axis, 3 * SEED_FLANK_OFFSET_PX) - skyLevel;
+  return (
+    Math.abs(step) > MAX_SEED_STEP_RATIO * contrast ||
+    Math.abs(curvature) > MAX_SEED_CURVATURE_RATIO * contrast
   );
 }
 
@@ -93,11 +130,12 @@ export function isDistantCloud(streak: Streak, scene: StreakScene): boolean {
   const { minAltitudeDeg, maxAltitudeDeg, lengthDeg, widthPx } = streak;
   const isWide = widthPx > MIN_FLAT_CLOUD_WIDTH_RATIO * scene.starWidthPx;
   const isCloudy = canBeCloud(streak, scene);
-  const hasCloudLayer = (scene.context.cloudPct ?? 0) >= MIN_CLOUD_LAYER_PCT;
   const isUnresolved =
     isCloudy &&
     minAltitudeDeg <
-      (hasCloudLayer ? MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG : MAX_UNMEASURED_CLOUD_ALTITUDE_DEG);
+      (hasCloudLayer(scene)
+        ? MAX_UNRESOLVED_CLOUD_ALTITUDE_DEG
+        : MAX_UNMEASURED_CLOUD_ALTITUDE_DEG);
   return (
     minAltitudeDeg < MAX_FLAT_CLOUD_ALTITUDE_DEG &&
     maxAltitudeDeg - minAltitudeDeg < MAX_FLAT_CLOUD_STEEPNESS * lengthDeg &&

@@ -1,6 +1,7 @@
 import { getSeparationDeg } from '@nightdome/astronomy';
 import type { PixelPoint } from '@nightdome/contracts';
 import { isArtifact, isContinuousLine } from './artifacts.ts';
+import { measureModeledStreak } from './clean-trail.ts';
 import {
   createSeedCurve,
   type Curve,
@@ -10,7 +11,7 @@ import {
 } from './curve.ts';
 import { isBroadSeed } from './diffuse-lines.ts';
 import { getArcMiddle, joinArcs } from './great-circle.ts';
-import { type FittedStreak, measureStreak, type Streak } from './measure-streak.ts';
+import { type FittedStreak, type ModeledStreak, type Streak } from './measure-streak.ts';
 import { isOpenSky } from './open-sky.ts';
 import { findRidgeSeeds, isStaticRidge, type RidgeMap, type StreakSeed } from './ridge-map.ts';
 import { isLikelyStatic } from './static-lines.ts';
@@ -87,7 +88,7 @@ function listSeeds({ saturatedAreas, ridges }: StreakScene): StreakSeed[] {
   return [...saturatedSeeds, ...findRidgeSeeds(ridges)];
 }
 
-function joinFragments(scene: StreakScene, first: Streak, second: Streak): Streak | null {
+function joinFragments(scene: StreakScene, first: Streak, second: Streak): ModeledStreak | null {
   const join = joinArcs(first.directions, second.directions);
   const maxDeviationDeg = MAX_FRAGMENT_DEVIATION_DEG + MAX_FRAGMENT_DEVIATION_RATIO * join.spanDeg;
   if (join.deviationDeg > maxDeviationDeg || join.gapDeg > MAX_FRAGMENT_GAP_RATIO * join.spanDeg)
@@ -96,10 +97,14 @@ function joinFragments(scene: StreakScene, first: Streak, second: Streak): Strea
   const secondCentroids = measureCentroids(scene, second.curve);
   if (join.isFirstReversed) firstCentroids.reverse();
   if (join.isSecondReversed) secondCentroids.reverse();
-  return measureStreak(scene, fitCenterLine(scene, [...firstCentroids, ...secondCentroids]));
+  return measureModeledStreak(scene, fitCenterLine(scene, [...firstCentroids, ...secondCentroids]));
 }
 
-function insertStreak(scene: StreakScene, streaks: readonly Streak[], streak: Streak): Streak[] {
+function insertStreak(
+  scene: StreakScene,
+  streaks: readonly ModeledStreak[],
+  streak: ModeledStreak,
+): ModeledStreak[] {
   for (const [index, other] of streaks.entries()) {
     const joined = joinFragments(scene, other, streak);
     if (joined) return insertStreak(scene, streaks.toSpliced(index, 1), joined);
@@ -129,14 +134,13 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
   const traced = new CoverageGrid(scene.ridges);
   const accepted = new CoverageGrid(scene.ridges);
   const lines: Streak[] = [];
-  let streaks: Streak[] = [];
+  let streaks: ModeledStreak[] = [];
   let traceCount = 0;
   for (const seed of listSeeds(scene)) {
     if (traceCount === MAX_TRACE_COUNT || streaks.length === MAX_STREAK_COUNT) break;
     if (traced.hasPoint(seed) || accepted.hasPoint(seed)) continue;
-    if (!isOpenSky(scene, seed)) continue;
+    if (isBroadSeed(scene, seed) || !isOpenSky(scene, seed)) continue;
     if (isStatic(listCurvePoints(createSeedCurve(seed), SEED_SAMPLE_COUNT))) continue;
-    if (isBroadSeed(scene, seed)) continue;
     traceCount++;
     const curve = traceCurve(scene, seed);
     traced.addCurve(curve);
@@ -144,7 +148,7 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     const points = listCurvePoints(curve);
     if (isStatic(points)) continue;
     if (points.filter((point) => accepted.hasPoint(point)).length > points.length / 2) continue;
-    const streak = measureStreak(scene, curve);
+    const streak = measureModeledStreak(scene, curve);
     if (!isContinuousLine(streak, scene)) continue;
     lines.push(streak);
     if (isArtifact(streak, scene)) continue;
@@ -156,7 +160,11 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     .filter((streak) => !isInCrowd(streak, lines))
     .map((streak) => ({
       ...streak,
-      taper: fitTaper(streak, scene.starWidthPx, scene.geometry.planePxPerDeg),
+      taper: fitTaper(
+        { ...streak, ...streak.cleanTrail },
+        scene.starWidthPx,
+        scene.geometry.planePxPerDeg,
+      ),
     }))
     .filter((streak) => isMotionKnown || !isLikelyStatic(streak, scene));
 }

@@ -10,6 +10,7 @@ import { type CrossSection, getFlankLevel, measureCrossSections } from './cross-
 import { type Curve, getCurveLengthPx, listCurvePoints } from './curve.ts';
 import type { StreakScene } from './streak-scene.ts';
 import type { TaperFit } from './taper.ts';
+import type { TrailModel } from './trail-model.ts';
 
 /** The light curve continues this far beyond the traced ends, to show how the streak ends. */
 const MIN_MARGIN_PX = 6;
@@ -56,8 +57,15 @@ export interface Streak {
   saturatedWidthPx: number;
 }
 
+export interface ModeledStreak extends Streak {
+  /** Null unless the model fits well enough to rule out stars and cloud. */
+  cleanTrail: TrailModel | null;
+  /** The model fits worse than it would fit a real trail of this length and brightness. */
+  hasPoorFit: boolean;
+}
+
 /** A streak that has passed the cheap tests, with the costly fit of its light curve. */
-export interface FittedStreak extends Streak {
+export interface FittedStreak extends ModeledStreak {
   taper: TaperFit;
 }
 

@@ -82,14 +82,16 @@ export function isStaticRidge(
   points: readonly PixelPoint[],
   ridges: RidgeMap,
   otherRidges: RidgeMap,
+  getOtherPoint = (point: PixelPoint): PixelPoint => point,
 ): boolean {
   let ridgeCount = 0;
   let staticCount = 0;
-  for (const { x, y } of points) {
-    const sigma = getRidgeSigma(ridges, x, y);
+  for (const point of points) {
+    const sigma = getRidgeSigma(ridges, point.x, point.y);
     if (sigma < MIN_RIDGE_SIGMA) continue;
     ridgeCount++;
     const minStaticSigma = Math.max(MIN_RIDGE_SIGMA, MIN_STATIC_STRENGTH_RATIO * sigma);
+    const { x, y } = getOtherPoint(point);
     if (getNearbyRidgeSigma(otherRidges, x, y) >= minStaticSigma) staticCount++;
   }
   return staticCount > MIN_STATIC_FRACTION * ridgeCount;

@@ -2,6 +2,7 @@ import { isDomeGlint, isMoonBright } from './glare.ts';
 import type { FittedStreak } from './measure-streak.ts';
 import { isOutsideSky } from './open-sky.ts';
 import type { StreakScene } from './streak-scene.ts';
+import { isDistinctTrail } from './trail-model.ts';
 
 /** Lit roofs, wires and reflections of the rim reach this high. */
 const MAX_FOREGROUND_ALTITUDES_DEG = { calibrated: 18, approximate: 24 };
@@ -29,7 +30,7 @@ function isForeground(streak: FittedStreak, scene: StreakScene): boolean {
 }
 
 function isIndistinct(
-  { totalSigma, elongation, widthPx, saturatedWidthPx, taper }: FittedStreak,
+  { totalSigma, elongation, widthPx, saturatedWidthPx, taper, cleanTrail }: FittedStreak,
   { context, starWidthPx }: StreakScene,
 ): boolean {
   const isWide = widthPx > MAX_WIDTH_RATIO * (starWidthPx + saturatedWidthPx);
@@ -40,9 +41,12 @@ function isIndistinct(
     (context.lens === null && context.sun !== null) || (context.cloudPct ?? 0) > MAX_CLOUD_PCT;
   const isDomeLit = isMoonBright(context);
   if (isSkyHidden && isWide && saturatedWidthPx === 0) return true;
-  if (elongation >= DISTINCT_ELONGATION) return false;
+  if (elongation >= DISTINCT_ELONGATION || isDistinctTrail(cleanTrail)) return false;
   if (isSkyHidden) return isFaint || isShort;
-  return isDomeLit ? isFaint || isWide : isFaint && isShort && taper.evidence < MIN_TAPER_EVIDENCE;
+  if (cleanTrail && !isDomeLit) return false;
+  return isDomeLit
+    ? isFaint || isWide || isShort
+    : isFaint && isShort && taper.evidence < MIN_TAPER_EVIDENCE;
 }
 
 /** For a lone frame, in which nothing shows whether a line has always been there. */

@@ -3,12 +3,12 @@ import { mean, range } from 'd3-array';
 
 const MAX_SAMPLE_COUNT = 96;
 /** No simple shape fits a real light curve better than this fraction of its peak. */
-const MODEL_ERROR_FRACTION = 0.05;
+const MODEL_ERROR_FRACTION = 0.08;
 /** Stars and strobes only add light, so the loss of a positive residual levels off sooner. */
 const MAX_POSITIVE_LOSS = 10;
 const MAX_NEGATIVE_LOSS = 40;
 /** Blur turns an abrupt end into a ramp of this many streak widths. */
-const BLUR_RAMP_WIDTHS = 1.15;
+const BLUR_RAMP_WIDTHS = 1.05;
 /** Range and phase angle change a satellite's brightness by at most this fraction per degree. */
 const MAX_STEADY_CHANGE_PER_DEG = 0.025;
 const FINAL_STEP_SAMPLES = 0.2;
@@ -33,6 +33,11 @@ interface Photometry {
 
 type Shape = (position: number) => number;
 
+interface ShapeFit {
+  parameters: readonly number[];
+  loss: number;
+}
+
 /** Robust χ² (Geman–McClure) of `samples`, which are in units of σ. */
 function getLoss(samples: readonly number[], shape: Shape): number {
   let loss = 0;
@@ -49,7 +54,7 @@ function fitShape(
   samples: readonly number[],
   initialParameters: readonly number[],
   createShape: (parameters: readonly number[]) => Shape,
-): { parameters: readonly number[]; loss: number } {
+): ShapeFit {
   let parameters = initialParameters;
   let loss = getLoss(samples, createShape(parameters));
   for (let step = samples.length / 12; step > FINAL_STEP_SAMPLES;) {
@@ -63,6 +68,16 @@ function fitShape(
     if (!(loss < previousLoss - MIN_LOSS_DECREASE)) step /= 2;
   }
   return { parameters, loss };
+}
+
+function fitBestShape(
+  samples: readonly number[],
+  starts: readonly (readonly number[])[],
+  createShape: (parameters: readonly number[]) => Shape,
+): ShapeFit {
+  return starts
+    .map((initialParameters) => fitShape(samples, initialParameters, createShape))
+    .sort((a, b) => a.loss - b.loss)[0];
 }
 
 /** `start` and `end` are the positions at half height. */
@@ -95,9 +110,20 @@ export function fitTaper(
   // Heights and slopes are divided by a length, so that one step size suits all parameters.
   const getHeight = (change: number): number => (peak / sigma) * (1 + change / samples.length);
 
-  const steady = fitShape(
+  // A star on the streak raises `peak`, so each shape also starts lower and longer.
+  const lowStart = [
+    -0.3 * samples.length,
+    envelope.findIndex((value) => value >= peak / 3) / binSizePx,
+    envelope.findLastIndex((value) => value >= peak / 3) / binSizePx,
+  ];
+  const span = last - first;
+
+  const steady = fitBestShape(
     samples,
-    [0, first, last, 0, 0],
+    [
+      [0, first, last, 0, 0],
+      [...lowStart, 0, 0],
+    ],
     ([heightChange, start, end, startChange, endChange]) => {
       const height = getHeight(heightChange);
       const middle = (start + end) / 2;
@@ -126,12 +152,17 @@ export function fitTaper(
       getTrapezoidValue(position, start, end, blur + Math.abs(startRamp), blur + Math.abs(endRamp));
   };
   const summit = envelope.indexOf(peak) / binSizePx;
-  const [tapered] = [
-    [...steady.parameters.slice(0, 3), (last - first) / 3, (last - first) / 3],
-    [0, first, last, 1.5 * (summit - first), 1.5 * (last - summit)],
-  ]
-    .map((initialParameters) => fitShape(samples, initialParameters, createTrapezoid))
-    .sort((a, b) => a.loss - b.loss);
+  const [steadyHeight, steadyStart, steadyEnd] = steady.parameters;
+  const tapered = fitBestShape(
+    samples,
+    [
+      [steadyHeight, steadyStart, steadyEnd, span / 3, span / 3],
+      [0, first, last, 1.5 * (summit - first), 1.5 * (last - summit)],
+      [steadyHeight, steadyStart + span / 6, steadyEnd, span, span / 6],
+      [steadyHeight, steadyStart, steadyEnd - span / 6, span / 6, span],
+    ],
+    createTrapezoid,
+  );
 
   const [, start, end] = tapered.parameters;
   const [startRamp, endRamp] = tapered.parameters.slice(-2).map(Math.abs);

@@ -1,7 +1,8 @@
 import type { FrameDetection } from '../../analysis/types.ts';
 import { releasePixels } from '../../frames/release-pixels.ts';
 import { observeStreaks, type StreakObservation } from './observe-streaks.ts';
-import { isStaticRidge, type RidgeMap } from './ridge-map.ts';
+import { isStaticRidge } from './ridge-map.ts';
+import { isFixedToStars, type TimedRidges } from './sky-drift.ts';
 import { extendPass, isContinuation, startPass, type StreakPass } from './streak-passes.ts';
 import type { StreakScene } from './streak-scene.ts';
 
@@ -9,8 +10,7 @@ import type { StreakScene } from './streak-scene.ts';
 const MAX_OBSERVATION_COUNT = 16;
 const MAX_PASS_FRAME_COUNT = 20;
 
-export interface StreakState {
-  ridges: RidgeMap;
+export interface StreakState extends TimedRidges {
   /** The sources in the last frame, which the next frame may continue or expose as static. */
   openPasses: StreakPass[];
 }
@@ -34,7 +34,11 @@ export async function trackStreaks(
   previous: StreakState | null,
 ): Promise<StreakUpdate> {
   const { input } = scene.context;
+  const current: TimedRidges = { ridges: scene.ridges, takenAtMs: input.takenAtMs };
   const observations = observeStreaks(scene, previous?.ridges ?? null)
+    .filter(
+      ({ planePoints }) => !previous || !isFixedToStars(scene, planePoints, current, previous),
+    )
     .sort((a, b) => b.totalSigma - a.totalSigma)
     .slice(0, MAX_OBSERVATION_COUNT);
   const endedPasses = new Set(
@@ -43,7 +47,10 @@ export async function trackStreaks(
         // A fireball may leave a glowing train where it passed.
         frameCount > 1 ||
         (latest.isCertainMeteor && latest.isTapered) ||
-        !isStaticRidge(latest.planePoints, previous.ridges, scene.ridges),
+        !(
+          isStaticRidge(latest.planePoints, previous.ridges, scene.ridges) ||
+          isFixedToStars(scene, latest.planePoints, previous, current)
+        ),
     ),
   );
   const passes: StreakPass[] = [];
@@ -56,7 +63,7 @@ export async function trackStreaks(
   }
   if (previous) releasePixels(previous.ridges.strengths);
   return {
-    state: { ridges: scene.ridges, openPasses: passes.filter((pass) => !isComplete(pass)) },
+    state: { ...current, openPasses: passes.filter((pass) => !isComplete(pass)) },
     observations,
     finalDetections: [...endedPasses, ...passes.filter(isComplete)].map(({ report }) => report),
   };
