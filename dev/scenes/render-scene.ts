@@ -5,6 +5,7 @@ import {
   type Exposure,
   type MovingSource,
   type SkySimulator,
+  VIVID_APPEARANCE,
 } from '../simulator/index.ts';
 import { listSceneEvents } from './events.ts';
 import type { Scene } from './scenes.ts';
@@ -12,7 +13,9 @@ import { getSceneWeather } from './weather.ts';
 
 const MAX_EXPOSURE_MS = 25 * SECOND_MS;
 /** At their real magnitudes, few satellites leave a visible trail in frames this small. */
-const SATELLITE_BRIGHTENING_MAG = 2;
+const SATELLITE_BRIGHTENING_MAG = 2.5;
+/** Closer to a real camera than the simulator's default. */
+const NOISE_SCALE = 2.2;
 
 export interface SceneFrameRequest {
   scene: Scene;
@@ -40,6 +43,8 @@ export function createSceneSimulator(
     lens,
     seed,
     skyBrightness,
+    appearance: VIVID_APPEARANCE,
+    noiseScale: NOISE_SCALE,
     cloud: {
       coverPct: (timeMs) => getSceneWeather(scene, timeMs).cloudPct,
       windEastMS: 5 * Math.cos(seed),

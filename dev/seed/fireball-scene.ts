@@ -6,6 +6,7 @@ import {
   createFireball,
   createFisheyeLens,
   createSkySimulator,
+  type SkyAppearance,
   type SkySimulator,
 } from '../simulator/index.ts';
 
@@ -30,15 +31,21 @@ export interface FireballCaptureOptions {
   startMs: number;
   frameSizePx: number;
   exposureMs: number;
+  appearance?: SkyAppearance;
 }
 
 /** A clear sky, through a lens whose mounting differs from site to site. */
-export function createSiteSimulator(site: Site, frameSizePx: number): SkySimulator {
+export function createSiteSimulator(
+  site: Site,
+  frameSizePx: number,
+  appearance?: SkyAppearance,
+): SkySimulator {
   const seed = Math.round(site.elevationM);
   const mounting = { azimuthOffsetDeg: seed % 360, tiltEastDeg: Math.sin(seed) };
   return createSkySimulator({
     site,
     seed,
+    appearance,
     hasMoon: false,
     lens: createFisheyeLens(frameSizePx, frameSizePx, mounting),
   });
@@ -48,9 +55,9 @@ export function createSiteSimulator(site: Site, frameSizePx: number): SkySimulat
 export async function captureFireball(
   server: { url: string; context: ServerContext },
   row: CameraRow,
-  { startMs, frameSizePx, exposureMs }: FireballCaptureOptions,
+  { startMs, frameSizePx, exposureMs, appearance }: FireballCaptureOptions,
 ): Promise<void> {
-  const simulator = createSiteSimulator(row, frameSizePx);
+  const simulator = createSiteSimulator(row, frameSizePx, appearance);
   const fireball = createFireball({ ...FIREBALL_PATH, startMs });
   const camera = await startFakeCamera({ clock: server.context.clock });
   try {

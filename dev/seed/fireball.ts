@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { ensureUser } from '../../services/api/src/modules/accounts/users.ts';
 import { events } from '../../services/api/src/modules/events/tables.ts';
 import type { DevContext, SeededCamera } from '../dev-context.ts';
+import { VIVID_APPEARANCE } from '../simulator/index.ts';
 import { ensureCamera } from './cameras.ts';
 import { captureFireball, FIREBALL_SITES } from './fireball-scene.ts';
 
@@ -34,6 +35,7 @@ export async function seedFireball(dev: DevContext, _cameras: SeededCamera[]): P
     if (context.database.select().from(events).where(eq(events.cameraId, row.id)).get()) continue;
     await captureFireball({ url: dev.serverUrl, context }, row, {
       startMs,
+      appearance: VIVID_APPEARANCE,
       frameSizePx: FRAME_SIZE_PX,
       exposureMs: DEFAULT_SETTING_VALUES.maxExposureMs,
     });

@@ -1,5 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import type { TimeInterval } from '@nightdome/astronomy';
+import {
+  CIVIL_TWILIGHT_ALTITUDE_DEG,
+  getSunAltitudeDeg,
+  type TimeInterval,
+} from '@nightdome/astronomy';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightdome/contracts';
 import { pairs } from 'd3-array';
 import { runTransaction } from '../../services/api/src/database/open-database.ts';
@@ -7,6 +11,7 @@ import { matchHours } from '../../services/api/src/modules/readings/reading-quer
 import { createReadingRecorder } from '../../services/api/src/modules/readings/reading-recorder.ts';
 import { hourlyRollups } from '../../services/api/src/modules/readings/tables.ts';
 import type { DevContext, SeededCamera } from '../dev-context.ts';
+import { getRenderedHistoryStartMs } from './nights.ts';
 import { generateSceneReadings } from './scene-readings.ts';
 
 const HISTORY_MS = 3 * 365 * DAY_MS;
@@ -31,16 +36,22 @@ function listEmptyIntervals(
     .filter(({ startMs, endMs }) => endMs > startMs);
 }
 
+/** Omits the darkness after `renderedStartMs`, whose readings are measured from frames. */
 async function seedInterval(
   dev: DevContext,
   { scene, row }: SeededCamera,
   interval: TimeInterval,
   spacingMs: number,
+  renderedStartMs = Infinity,
 ): Promise<void> {
   const { database } = dev.server.context;
   const recordReadings = createReadingRecorder(database);
   for (const readings of generateSceneReadings(scene, row, interval, spacingMs)) {
-    runTransaction(database, () => recordReadings(row, readings));
+    const unrendered = readings.filter(
+      ({ atMs }) =>
+        atMs < renderedStartMs || getSunAltitudeDeg(row, atMs) > CIVIL_TWILIGHT_ALTITUDE_DEG,
+    );
+    runTransaction(database, () => recordReadings(row, unrendered));
     await setImmediate(undefined, { signal: dev.signal });
   }
 }
@@ -50,7 +61,10 @@ export async function seedReadings(dev: DevContext, cameras: SeededCamera[]): Pr
   const nowMs = dev.server.context.clock.getTimeMs();
   const recent = { startMs: nowMs - DENSE_HISTORY_MS, endMs: nowMs - DENSE_SPACING_MS };
   const older = { startMs: nowMs - HISTORY_MS, endMs: recent.startMs };
-  for (const camera of cameras) await seedInterval(dev, camera, recent, DENSE_SPACING_MS);
+  for (const [index, camera] of cameras.entries()) {
+    const renderedStartMs = getRenderedHistoryStartMs(camera, index, nowMs);
+    await seedInterval(dev, camera, recent, DENSE_SPACING_MS, renderedStartMs);
+  }
   for (const camera of cameras) {
     for (const interval of listEmptyIntervals(dev, camera.row.id, older).reverse()) {
       await seedInterval(dev, camera, interval, HOUR_MS);

@@ -22,7 +22,9 @@ const NAUTICAL_DUSK_SKY_BRIGHTNESS = 18.6;
 const TWILIGHT_MAG_PER_DEGREE = 0.95;
 /** Light pollution grows by about 6 % a year. */
 const BRIGHTENING_MAG_PER_MS = 0.065 / (365 * DAY_MS);
-const DARK_SKY_STAR_COUNT = 900;
+/** As measured in the rendered frames. */
+const DARK_SKY_STAR_COUNT = 1400;
+const STAR_FWHM_PX = 2.6;
 
 type StarValues = Omit<SkyMeasurements, 'cloudPct'>;
 
@@ -51,7 +53,9 @@ function getStarValues(
   const contrast = clampValue(1 - (night.skyBrightness - skyBrightness) / 5, 0, 1);
   // The lens defocuses as the temperature departs from that at which it was focused.
   const starFwhmPx =
-    1.95 + 0.015 * Math.abs(tempC - climate.tempC) + 0.07 * getTimeNoise(name, 2 * HOUR_MS, timeMs);
+    STAR_FWHM_PX +
+    0.015 * Math.abs(tempC - climate.tempC) +
+    0.07 * getTimeNoise(name, 2 * HOUR_MS, timeMs);
   return {
     skyBrightness,
     starCount: Math.round(DARK_SKY_STAR_COUNT * contrast * (1 - cloudPct / 100)),

@@ -5,3 +5,4 @@ export { createRandom } from './random.ts';
 export * from './sky-simulator.ts';
 export * from './transients.ts';
 export type * from './types.ts';
+export * from './appearance.ts';

@@ -1,4 +1,5 @@
 import type { TimeInterval } from '@nightdome/astronomy';
+import { NATURAL_APPEARANCE } from './appearance.ts';
 import type { SkySettings, SkySimulatorOptions, Transient } from './types.ts';
 
 export function resolveSettings({
@@ -14,12 +15,13 @@ export function resolveSettings({
   hasTrees = true,
   hasMoon = true,
   hasMilkyWay = true,
+  appearance = NATURAL_APPEARANCE,
   cloud = { coverPct: 0 },
   transients = [],
 }: SkySimulatorOptions): SkySettings {
   const optics = { lens, fwhmPx, vignetting, noiseScale, hotPixelCount };
   const sky = { skyBrightness, extinctionMag, hasMoon, hasMilkyWay, cloud, transients };
-  return { site, seed, hasTrees, ...optics, ...sky };
+  return { site, seed, hasTrees, appearance, ...optics, ...sky };
 }
 
 /** The configured transients and `additionalTransients` that overlap `interval`. */

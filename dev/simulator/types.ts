@@ -51,6 +51,26 @@ export interface Flash extends TimeInterval {
 
 export type Transient = MovingSource | Aurora | Flash;
 
+/** Colours and contrast of the night sky. */
+export interface SkyAppearance {
+  zenithColor: Color;
+  zenithTownLightColor: Color;
+  airglowColor: Color;
+  townGlowColor: Color;
+  townLitCloudColor: Color;
+  /** Peak of the town's light dome, relative to its light at the zenith. */
+  townDomeFactor: number;
+  milkyWayColor: Color;
+  /** Mag/arcsec² of a typical bright part. */
+  milkyWayBrightness: number;
+  /** Exponent on the relative intensity. */
+  milkyWayContrast: number;
+  /** Light added as a halo around each star and planet, relative to its flux. */
+  glowFraction: number;
+  /** Exponent on the stars' colour channels. */
+  starSaturation: number;
+}
+
 export interface SkySimulatorOptions {
   site: Site;
   lens: LensModel;
@@ -68,6 +88,7 @@ export interface SkySimulatorOptions {
   hasTrees?: boolean;
   hasMoon?: boolean;
   hasMilkyWay?: boolean;
+  appearance?: SkyAppearance;
   cloud?: CloudOptions;
   transients?: readonly Transient[] | ((interval: TimeInterval) => readonly Transient[]);
 }

@@ -67,7 +67,7 @@ function createSpots(
   const sigmaPx = settings.fwhmPx / FWHM_PER_SIGMA;
   const peakPerFlux = signalPerRadiance * getPeakRadiancePerFlux(settings);
   const spots: Spot[] = [];
-  for (const { trueEnu, flux, color, isBelowCloud } of points) {
+  for (const { trueEnu, flux, color, isBelowCloud, hasGlow } of points) {
     const { x, y } = projection.projectDirection(applyRefraction(trueEnu, site.elevationM));
     if (!(x >= 0 && y >= 0 && x < lens.width && y < lens.height)) continue;
     const nodeIndex = Math.round(y / cellPx) * columnCount + Math.round(x / cellPx);
@@ -78,7 +78,8 @@ function createSpots(
     const peak = flux * transmission * peakPerFlux;
     if (peak < MIN_SIGNAL) continue;
     spots.push(createSpot(x, y, sigmaPx, peak * (1 - HALO_FLUX_FRACTION), color));
-    const haloPeak = (peak * HALO_FLUX_FRACTION) / HALO_WIDTH_FACTOR ** 2;
+    const haloFraction = HALO_FLUX_FRACTION + (hasGlow ? settings.appearance.glowFraction : 0);
+    const haloPeak = (peak * haloFraction) / HALO_WIDTH_FACTOR ** 2;
     if (haloPeak > 2 * MIN_SIGNAL) {
       spots.push(createSpot(x, y, sigmaPx * HALO_WIDTH_FACTOR, haloPeak, color));
     }

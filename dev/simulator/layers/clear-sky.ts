@@ -1,12 +1,9 @@
 import { clampValue, RADIANS_PER_DEGREE } from '@nightdome/astronomy';
 import type { DirectionSet, SkySamples } from '../direction-set.ts';
 import { createColor, mixColors } from '../radiometry.ts';
+import type { SkyAppearance } from '../types.ts';
 import type { Illuminant, Illumination } from './illumination.ts';
 
-export const NATURAL_SKY_COLOR = createColor(0.68, 0.98, 1.85);
-export const TOWN_LIGHT_COLOR = createColor(1.28, 0.97, 0.7);
-const ZENITH_TOWN_LIGHT_COLOR = createColor(0.92, 0.98, 1.35);
-const AIRGLOW_COLOR = createColor(0.72, 1.08, 1.05);
 const DAY_SKY_COLOR = createColor(0.38, 0.98, 2.7);
 const TWILIGHT_SKY_COLOR = createColor(0.42, 0.92, 3);
 const HAZE_COLOR = createColor(0.85, 1, 1.15);
@@ -17,22 +14,23 @@ export function addNightGlow(
   { red, green, blue }: SkySamples,
   { count, east, north, up }: DirectionSet,
   { naturalRadiance, townRadiance }: Illumination,
+  { zenithColor, zenithTownLightColor, airglowColor, townGlowColor, townDomeFactor }: SkyAppearance,
   townAzimuthRad: number,
 ): void {
   const townEast = Math.sin(townAzimuthRad);
   const townNorth = Math.cos(townAzimuthRad);
-  const zenith = NATURAL_SKY_COLOR.map(
-    (value, channel) => value * naturalRadiance + ZENITH_TOWN_LIGHT_COLOR[channel] * townRadiance,
+  const zenith = zenithColor.map(
+    (value, channel) => value * naturalRadiance + zenithTownLightColor[channel] * townRadiance,
   );
   for (let index = 0; index < count; index++) {
     const depth = 1 - up[index];
     const alignment = Math.max(0, east[index] * townEast + north[index] * townNorth);
     const dome = alignment * alignment * depth;
-    const town = townRadiance * depth * (1.5 * depth + 5 * dome * dome * dome);
+    const town = townRadiance * depth * (1.5 * depth + townDomeFactor * dome * dome * dome);
     const airglow = naturalRadiance * depth * (0.7 + 1.1 * depth);
-    red[index] += zenith[0] + airglow * AIRGLOW_COLOR[0] + town * TOWN_LIGHT_COLOR[0];
-    green[index] += zenith[1] + airglow * AIRGLOW_COLOR[1] + town * TOWN_LIGHT_COLOR[1];
-    blue[index] += zenith[2] + airglow * AIRGLOW_COLOR[2] + town * TOWN_LIGHT_COLOR[2];
+    red[index] += zenith[0] + airglow * airglowColor[0] + town * townGlowColor[0];
+    green[index] += zenith[1] + airglow * airglowColor[1] + town * townGlowColor[1];
+    blue[index] += zenith[2] + airglow * airglowColor[2] + town * townGlowColor[2];
   }
 }
 

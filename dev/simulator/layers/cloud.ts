@@ -4,8 +4,8 @@ import type { DirectionSet, SkySamples } from '../direction-set.ts';
 import { sampleNoise } from '../noise-texture.ts';
 import { createColor, mixColors } from '../radiometry.ts';
 import { createRandom } from '../random.ts';
-import type { CloudOptions, Color } from '../types.ts';
-import { NATURAL_SKY_COLOR, SUNSET_COLOR, TOWN_LIGHT_COLOR } from './clear-sky.ts';
+import type { CloudOptions, Color, SkyAppearance, SkySettings } from '../types.ts';
+import { SUNSET_COLOR } from './clear-sky.ts';
 import type { Illumination } from './illumination.ts';
 
 /** Periods of the noise fields. They are incommensurate, so the sum does not repeat. */
@@ -29,13 +29,13 @@ function getDensityThreshold(coverPct: number): number {
 }
 
 /** Radiance of thin cloud: it dims the natural sky, reflects the town and scatters Sun and Moon. */
-function getCloudRadiance(light: Illumination): Color {
+function getCloudRadiance(light: Illumination, appearance: SkyAppearance): Color {
   const sunsetFraction = 0.55 * Math.exp(-((light.sunAltitudeDeg / 5) ** 2));
   const sunlitColor = mixColors(DAYLIT_CLOUD_COLOR, SUNSET_COLOR, sunsetFraction);
   const sunlitFactor = clampValue(3 + light.sunAltitudeDeg / 3, 0.9, 6.5);
   return [
-    scaleVector(NATURAL_SKY_COLOR, 0.9 * light.naturalRadiance),
-    scaleVector(TOWN_LIGHT_COLOR, 7.5 * light.townRadiance),
+    scaleVector(appearance.zenithColor, 0.9 * light.naturalRadiance),
+    scaleVector(appearance.townLitCloudColor, 7.5 * light.townRadiance),
     scaleVector(sunlitColor, sunlitFactor * light.sunRadiance),
     ...light.illuminants.map(({ radiance }) => scaleVector(DAYLIT_CLOUD_COLOR, 6 * radiance)),
   ].reduce(addVectors);
@@ -94,12 +94,12 @@ export function applyCloud(
   { red, green, blue, cloudTransmission }: SkySamples,
   directions: DirectionSet,
   illumination: Illumination,
-  { cloud, seed }: { cloud: CloudOptions; seed: number },
+  { cloud, seed, appearance }: SkySettings,
   timeMs: number,
 ): void {
   const excessDensities = getExcessDensities(directions, cloud, seed, timeMs);
   if (!excessDensities) return;
-  const radiance = getCloudRadiance(illumination);
+  const radiance = getCloudRadiance(illumination, appearance);
   for (let index = 0; index < directions.count; index++) {
     const excess = excessDensities[index];
     if (excess <= 0) continue;

@@ -29,9 +29,15 @@ export function sampleDiffuseSky(
     ({ radiance }) => radiance > minRadiance,
   );
 
-  addNightGlow(samples, directions, light, 2 * Math.PI * createRandom(settings.seed, 'town')());
+  const townAzimuthRad = 2 * Math.PI * createRandom(settings.seed, 'town')();
+  addNightGlow(samples, directions, light, settings.appearance, townAzimuthRad);
   if (settings.hasMilkyWay && light.naturalRadiance > minRadiance) {
-    addMilkyWay(samples, directions, createSkyTransform(settings.site, timeMs));
+    addMilkyWay(
+      samples,
+      directions,
+      createSkyTransform(settings.site, timeMs),
+      settings.appearance,
+    );
   }
   for (const transient of transients) {
     if (transient.kind !== 'aurora') continue;

@@ -7,13 +7,12 @@ import {
 } from '@nightdome/astronomy';
 import type { DirectionSet, SkySamples } from '../direction-set.ts';
 import { sampleNoise } from '../noise-texture.ts';
-import { convertMagnitudeToFlux, createColor } from '../radiometry.ts';
+import { convertMagnitudeToFlux } from '../radiometry.ts';
+import type { SkyAppearance } from '../types.ts';
 
 export const GALACTIC_POLE_J2000 = convertEquatorialToVector({ raDeg: 192.859, decDeg: 27.128 });
 const GALACTIC_CENTER_J2000 = convertEquatorialToVector({ raDeg: 266.405, decDeg: -28.936 });
 
-const UNIT_RADIANCE = convertMagnitudeToFlux(21.1);
-const COLOR = createColor(1.12, 0.98, 0.95);
 const MAP_WIDTH = 720;
 const MAP_HEIGHT = 180;
 /** Sine of the highest galactic latitude in the map, which includes the Magellanic Clouds. */
@@ -70,7 +69,9 @@ export function addMilkyWay(
   { red, green, blue }: SkySamples,
   { count, east, north, up, airTransmission }: DirectionSet,
   transform: SkyTransform,
+  { milkyWayColor, milkyWayBrightness, milkyWayContrast }: SkyAppearance,
 ): void {
+  const unitRadiance = convertMagnitudeToFlux(milkyWayBrightness);
   const intensities = (intensityMap ??= createIntensityMap());
   const pole = transform.convertJ2000ToTrueEnu(GALACTIC_POLE_J2000);
   const center = transform.convertJ2000ToTrueEnu(GALACTIC_CENTER_J2000);
@@ -82,9 +83,10 @@ export function addMilkyWay(
     const y = east[index] * apex[0] + north[index] * apex[1] + up[index] * apex[2];
     const column = Math.floor((Math.atan2(y, x) / (2 * Math.PI) + 0.5) * MAP_WIDTH) % MAP_WIDTH;
     const row = Math.floor(((z / MAX_SINE_LATITUDE + 1) / 2) * MAP_HEIGHT);
-    const radiance = intensities[row * MAP_WIDTH + column] * airTransmission[index] * UNIT_RADIANCE;
-    red[index] += radiance * COLOR[0];
-    green[index] += radiance * COLOR[1];
-    blue[index] += radiance * COLOR[2];
+    const intensity = intensities[row * MAP_WIDTH + column] ** milkyWayContrast;
+    const radiance = intensity * airTransmission[index] * unitRadiance;
+    red[index] += radiance * milkyWayColor[0];
+    green[index] += radiance * milkyWayColor[1];
+    blue[index] += radiance * milkyWayColor[2];
   }
 }

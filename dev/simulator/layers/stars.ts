@@ -16,11 +16,13 @@ import {
 import { DAY_MS } from '@nightdome/contracts';
 import { convertMagnitudeToFlux, createColor } from '../radiometry.ts';
 import { createRandom } from '../random.ts';
-import type { Color, SkySettings } from '../types.ts';
+import type { Color, SkyAppearance, SkySettings } from '../types.ts';
 import { GALACTIC_POLE_J2000 } from './milky-way.ts';
 
 /** Random stars between the catalog's limit and magnitude 7, at about the real density. */
 const FIELD_STAR_COUNT = 10_000;
+/** The glow of a fainter star is invisible and only costs time. */
+const MIN_GLOW_FLUX = convertMagnitudeToFlux(6);
 const SKY_ROTATION_RAD_PER_MS = (2 * Math.PI) / DAY_MS;
 const BODY_COLOR_INDICES: Record<SolarSystemBody, number> = {
   Sun: 0.65,
@@ -38,6 +40,7 @@ export interface PointSample {
   flux: number;
   color: Color;
   isBelowCloud?: boolean;
+  hasGlow?: boolean;
 }
 
 interface Star {
@@ -46,7 +49,7 @@ interface Star {
   color: Color;
 }
 
-let stars: Star[] | undefined;
+const starsByAppearance = new Map<SkyAppearance, Star[]>();
 
 /** White balance is set for sunlight, whose B−V `colorIndex` is 0.65. */
 function getStarColor(colorIndex: number): Color {
@@ -68,25 +71,32 @@ function createFieldStars(): Star[] {
   return fieldStars;
 }
 
+function saturateStar(star: Star, { starSaturation }: SkyAppearance): Star {
+  const [red, green, blue] = star.color.map((value) => value ** starSaturation);
+  return { ...star, color: createColor(red, green, blue) };
+}
+
 /** All stars, brightest first. */
-function getStars(): Star[] {
-  stars ??= getCatalogStars()
+function createStars(appearance: SkyAppearance): Star[] {
+  return getCatalogStars()
     .map(({ directionJ2000, magnitude, colorIndex }) => ({
       directionJ2000,
       flux: convertMagnitudeToFlux(magnitude),
       color: getStarColor(colorIndex),
     }))
     .concat(createFieldStars())
+    .map((star) => saturateStar(star, appearance))
     .sort((a, b) => b.flux - a.flux);
-  return stars;
 }
 
 /** Stars above the horizon and above `minFlux`, sampled once per pixel of diurnal motion. */
 export function sampleStars(
-  { site, lens }: SkySettings,
+  { site, lens, appearance }: SkySettings,
   { startMs, endMs }: TimeInterval,
   minFlux: number,
 ): PointSample[] {
+  const stars = starsByAppearance.get(appearance) ?? createStars(appearance);
+  starsByAppearance.set(appearance, stars);
   const stepCount = Math.max(
     1,
     Math.ceil((endMs - startMs) * SKY_ROTATION_RAD_PER_MS * lens.focalPx),
@@ -96,11 +106,11 @@ export function sampleStars(
     const timeMs = startMs + ((step + 0.5) / stepCount) * (endMs - startMs);
     const transform = createSkyTransform(site, timeMs);
     const [x, y, z] = transform.convertTrueEnuToJ2000([0, 0, 1]);
-    for (const { directionJ2000, flux, color } of getStars()) {
+    for (const { directionJ2000, flux, color } of stars) {
       if (flux < minFlux) break;
       if (directionJ2000[0] * x + directionJ2000[1] * y + directionJ2000[2] * z < 0) continue;
       const trueEnu = transform.convertJ2000ToTrueEnu(directionJ2000);
-      samples.push({ trueEnu, flux: flux / stepCount, color });
+      samples.push({ trueEnu, flux: flux / stepCount, color, hasGlow: flux > MIN_GLOW_FLUX });
     }
   }
   return samples;
@@ -112,6 +122,6 @@ export function sampleSolarSystem({ site, hasMoon }: SkySettings, timeMs: number
     const trueEnu = convertHorizontalToEnu(getBodyDirection(body, site, timeMs));
     if (trueEnu[2] < 0) return [];
     const flux = convertMagnitudeToFlux(getBodyBrightness(body, timeMs).magnitude);
-    return [{ trueEnu, flux, color: getStarColor(BODY_COLOR_INDICES[body]) }];
+    return [{ trueEnu, flux, color: getStarColor(BODY_COLOR_INDICES[body]), hasGlow: true }];
   });
 }
