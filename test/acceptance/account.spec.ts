@@ -4,6 +4,7 @@ import {
   expectRedOnly,
   saveScreenshots,
   signInByEmail,
+  submitSignIn,
   test,
 } from '../support/index.ts';
 
@@ -69,6 +70,21 @@ test('a new user signs in with a pasted code and sees both ways to add a camera'
   await expect(page.getByRole('button', { name: 'Add existing camera' })).toBeVisible();
   await expect(page).toHaveURL('/app/cameras');
   await saveScreenshots(page, 'cameras-empty', () => emptyTitle.waitFor());
+});
+
+test('a private link opens after sign-in, and not again in the next session', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/app/settings');
+  await submitSignIn(page, server.inbox, 'ada@example.com');
+  await expect(page).toHaveURL('/app/settings');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'App settings' }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await submitSignIn(page, server.inbox, 'grace@example.com');
+  await expect(page).toHaveURL('/app/cameras');
 });
 
 test('the server address must belong to a Nightdome server', async ({

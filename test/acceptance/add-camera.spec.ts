@@ -146,3 +146,41 @@ test('a camera behind a router uploads with the generated credentials', async ({
   await expect(page.getByText('15 s', { exact: true })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(apiKey);
 });
+
+test('an owner who lost the upload settings copies them again with a new key', async ({
+  signedInPage: page,
+  server,
+  user,
+}) => {
+  const { id: cameraId } = await server.createCamera(user);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const copyValue = async (name) => {
+    const row = page.getByRole('group', { name, exact: true });
+    await row.getByRole('button').click();
+    await expect(row.getByRole('status')).toHaveText('Copied');
+    return page.evaluate(() => navigator.clipboard.readText());
+  };
+
+  await page.goto('/app/camera-settings');
+  await page.getByRole('button', { name: 'Upload settings' }).click();
+  expect(await copyValue('URL')).toBe(`${server.url}/ingest/indi-allsky/${cameraId}`);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Create a new key' }).click();
+  await page.getByRole('button', { name: 'Replace' }).click();
+
+  const client = createSyncApiClient({
+    serverUrl: server.url,
+    cameraId,
+    apiKey: await copyValue('API Key'),
+    apiUser: await copyValue('Username'),
+    clock: server.clock,
+  });
+  await client.pushImage({
+    bytes: await renderSkyImage(),
+    startMs: DARK_NIGHT_MS - 20_000,
+    exposureMs: 15_000,
+  });
+  await server.runPendingWork();
+  await page.goto('/app/live');
+  await expect(page.getByRole('img', { name: 'Live image of Garden' })).toBeVisible();
+});

@@ -202,3 +202,28 @@ test.describe('with the service worker', () => {
     await expect(banner).toBeHidden();
   });
 });
+
+test('the screen stays awake only while Live is shown', async ({
+  signedInPage: page,
+  server,
+  user,
+}) => {
+  await server.createCamera(user);
+  await page.context().grantPermissions(['screen-wake-lock']);
+  await page.addInitScript(() => {
+    const requestLock = navigator.wakeLock.request.bind(navigator.wakeLock);
+    globalThis.sentinels = [];
+    navigator.wakeLock.request = async (type) => {
+      const sentinel = await requestLock(type);
+      globalThis.sentinels.push(sentinel);
+      return sentinel;
+    };
+  });
+  const countHeldLocks = () =>
+    page.evaluate(() => globalThis.sentinels.filter(({ released }) => !released).length);
+
+  await page.goto('/app/live');
+  await expect.poll(countHeldLocks).toBe(1);
+  await page.getByRole('tab', { name: 'Nights' }).click();
+  await expect.poll(countHeldLocks).toBe(0);
+});

@@ -9,6 +9,8 @@ test('a visitor watches a shared camera until its owner stops sharing', async ({
   user,
   advanceTime,
 }) => {
+  // Chrome on macOS and Windows would open the system's share sheet.
+  await page.addInitScript(() => delete Navigator.prototype.canShare);
   await page.goto('/app/public');
   const waitForEmptyList = () => expect(page.getByText('No public cameras yet')).toBeVisible();
   await waitForEmptyList();
@@ -50,6 +52,12 @@ test('a visitor watches a shared camera until its owner stops sharing', async ({
   await expect(page.getByText('1 meteor')).toBeVisible();
   await expectAccessible(page);
   await saveScreenshots(page, 'public-page', waitForImage);
+
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.getByRole('button', { name: 'Share link' }).click();
+  await expect(page.getByRole('heading', { name: 'Link copied' })).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
+  await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: /^Play/ }).click();
   await expect

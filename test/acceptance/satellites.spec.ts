@@ -60,13 +60,13 @@ test('shows what is overhead, the passes and the globe', async ({
   await test.step('a pass has its times, elevation, magnitude and path', async () => {
     await selectSegment("Tonight's passes");
     const pass = page.getByRole('group', { name: 'Test Station' }).first();
-    await expect(pass).toContainText(/mag −\d\.\d.*Bright.*Start17:58.*Highest18:0170°.*End18:04/);
+    await expect(pass).toContainText(/mag\s−\d\.\d.*Bright.*Start17:58.*Highest18:0170°.*End18:04/);
     await expect(pass.getByRole('img', { name: 'Path from SW to ENE' })).toBeVisible();
     await saveScreenshots(page, 'satellites-passes', () => selectSegment("Tonight's passes"));
 
-    await expect(page.getByText(/^mag [34]/).first()).toBeVisible();
+    await expect(page.getByText(/^mag\s[34]/).first()).toBeVisible();
     await selectSegment('Bright');
-    await expect(page.getByText(/^mag [34]/)).toHaveCount(0);
+    await expect(page.getByText(/^mag\s[34]/)).toHaveCount(0);
     await expectAccessible(page);
   });
 

@@ -13,14 +13,18 @@ export async function storeSession(page: Page, serverUrl: string, user: TestUser
   }, state);
 }
 
-/** Signs in through the screen, with the code that arrives by SMTP. */
-export async function signInByEmail(page: Page, inbox: MailInbox, email: string) {
-  await page.goto('/app/sign-in');
+/** Completes the open Sign-in screen with the code that arrives by SMTP. */
+export async function submitSignIn(page: Page, inbox: MailInbox, email: string) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
   await codeField.waitFor();
   await codeField.fill(inbox.findSignInCode(email) ?? '');
+}
+
+export async function signInByEmail(page: Page, inbox: MailInbox, email: string) {
+  await page.goto('/app/sign-in');
+  await submitSignIn(page, inbox, email);
   await expect(page.getByRole('heading', { name: 'Cameras', exact: true })).toBeVisible();
 }
 

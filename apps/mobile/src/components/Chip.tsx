@@ -11,6 +11,8 @@ export interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Shares the free width of its row with the other chips. */
+  isFlexible?: boolean;
   /** `radio` for a chip of a single-choice row. */
   role?: 'checkbox' | 'radio';
 }
@@ -21,6 +23,7 @@ export function Chip({
   isSelected,
   onPress,
   isDisabled,
+  isFlexible,
   role = 'checkbox',
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isFlexible && styles.flexible, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color}>
@@ -55,5 +58,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  flexible: { flexGrow: 1, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

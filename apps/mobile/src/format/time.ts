@@ -111,3 +111,8 @@ export function formatExposure(exposureMs: number | null): string {
   if (round(exposureMs) >= SECOND_MS) return `${round(exposureMs / SECOND_MS)} s`;
   return round(exposureMs) >= 1 ? `${round(exposureMs)} ms` : `${round(exposureMs * 1000)} µs`;
 }
+
+/** The name of a shared file without its extension, such as "meteor-20270107210400". */
+export function formatFileStem(prefix: string, time: Instant, rules: LocalTimeRules): string {
+  return `${prefix}-${formatLocalTime(time, rules, 'yyyyMMddHHmmss')}`;
+}

@@ -12,7 +12,12 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenBoundary}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenBoundary}
+      // Opens a private link after the sign-in that it required.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -20,6 +25,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNod
           <Stack.Screen name="PairCamera" component={screens.PairCameraScreen} />
           <Stack.Screen name="AppSettings" component={screens.AppSettingsScreen} />
           <Stack.Screen name="CameraSettings" component={screens.CameraSettingsScreen} />
+          <Stack.Screen name="UploadSettings" component={screens.UploadSettingsScreen} />
           <Stack.Screen name="Health" component={screens.HealthScreen} />
           <Stack.Screen name="SkyNow" component={screens.SkyNowScreen} />
           <Stack.Screen name="SkyView" component={screens.SkyViewScreen} />

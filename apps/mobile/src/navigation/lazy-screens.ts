@@ -58,6 +58,10 @@ export const SkyNowScreen = createLazyComponent(
 export const SkyViewScreen = createLazyComponent(
   async () => (await import('../screens/sky-view/SkyViewScreen.tsx')).SkyViewScreen,
 );
+export const UploadSettingsScreen = createLazyComponent(
+  async () =>
+    (await import('../screens/camera-settings/UploadSettingsScreen.tsx')).UploadSettingsScreen,
+);
 export const WeatherScreen = createLazyComponent(
   async () => (await import('../screens/weather/WeatherScreen.tsx')).WeatherScreen,
 );

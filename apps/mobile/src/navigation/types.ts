@@ -16,6 +16,7 @@ export type RootStackParamList = {
   PairCamera: { cameraId?: string } | undefined;
   AppSettings: undefined;
   CameraSettings: undefined;
+  UploadSettings: undefined;
   Health: undefined;
   SkyNow: undefined;
   SkyView: undefined;

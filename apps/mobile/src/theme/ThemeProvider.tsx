@@ -5,7 +5,7 @@ import { useRedLight } from '../hooks/usePreference.ts';
 import { ThemeContext, type Theme } from './useTheme.ts';
 
 const LIGHT_THEME: Theme = { name: 'light', colors: lightPalette };
-const DARK_THEME: Theme = { name: 'dark', colors: darkPalette };
+export const DARK_THEME: Theme = { name: 'dark', colors: darkPalette };
 const RED_THEME: Theme = { name: 'red', colors: redPalette };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {

@@ -1,13 +1,8 @@
 import type { CodeScanner, CodeScannerProps } from '@nightdome/mobile/platform/code-scanner.ts';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { RearCameraVideo } from './RearCameraVideo.tsx';
 
 const SCAN_INTERVAL_MS = 150;
-const VIDEO_STYLE = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-} as const;
 
 function readVideoFrame(video: HTMLVideoElement, canvas: OffscreenCanvas): ImageData {
   canvas.width = video.videoWidth;
@@ -17,18 +12,14 @@ function readVideoFrame(video: HTMLVideoElement, canvas: OffscreenCanvas): Image
   return context.getImageData(0, 0, canvas.width, canvas.height);
 }
 
-/** Shows the rear camera in `video` and decodes it until `signal` aborts. */
+/** Decodes the frames of `video` until `signal` aborts. */
 async function scanCodes(
   video: HTMLVideoElement,
   onCode: (text: string) => void,
   signal: AbortSignal,
 ): Promise<void> {
   const { decodeQR } = await import('qr/decode.js');
-  const stream = await navigator.mediaDevices.getUserMedia({
-    video: { facingMode: 'environment' },
-  });
   const canvas = new OffscreenCanvas(0, 0);
-  if (!signal.aborted) video.srcObject = stream;
   while (!signal.aborted) {
     try {
       onCode(decodeQR(readVideoFrame(video, canvas)));
@@ -37,7 +28,6 @@ async function scanCodes(
     }
     await new Promise((resolve) => setTimeout(resolve, SCAN_INTERVAL_MS));
   }
-  stream.getTracks().forEach((track) => track.stop());
 }
 
 function BrowserCodeScanner({ onCode, onFailure }: CodeScannerProps): ReactNode {
@@ -47,13 +37,13 @@ function BrowserCodeScanner({ onCode, onFailure }: CodeScannerProps): ReactNode 
 
   useEffect(() => {
     const controller = new AbortController();
-    scanCodes(videoRef.current!, (text) => reportCode(text), controller.signal).catch(
-      (error: Error) => reportFailure(error.name === 'NotAllowedError' ? 'denied' : 'unavailable'),
+    scanCodes(videoRef.current!, (text) => reportCode(text), controller.signal).catch(() =>
+      reportFailure('unavailable'),
     );
     return () => controller.abort();
   }, []);
 
-  return <video ref={videoRef} aria-hidden autoPlay muted playsInline style={VIDEO_STYLE} />;
+  return <RearCameraVideo videoRef={videoRef} onFailure={onFailure} />;
 }
 
 export const browserCodeScanner: CodeScanner = BrowserCodeScanner;

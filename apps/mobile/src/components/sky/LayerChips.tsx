@@ -35,6 +35,7 @@ export function LayerChips<Layer extends keyof typeof LAYER_ICONS>({
       {layers.map((layer) => (
         <Chip
           key={layer}
+          isFlexible
           label={getLabel(layer)}
           icon={LAYER_ICONS[layer]}
           isSelected={enabledLayers.includes(layer)}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme.ts';
-import { type LabelBox, layOutLabels } from './label-layout.ts';
+import type { LabelBox } from '../label-box.ts';
+import { layOutLabels } from './label-layout.ts';
 import { BodyLayer } from './layers/BodyLayer.tsx';
 import { ConstellationLayer } from './layers/ConstellationLayer.tsx';
 import { GridLayer } from './layers/GridLayer.tsx';

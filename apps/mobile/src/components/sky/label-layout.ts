@@ -5,6 +5,7 @@ import { range } from 'd3-array';
 import type { TextAnchor } from 'react-native-svg';
 import { formatCompassPoint, formatDegrees } from '../../format/quantities.ts';
 import type { ElementSize } from '../../hooks/useElementSize.ts';
+import { isOverlapping, type LabelBox } from '../label-box.ts';
 import {
   getNamingMagnitude,
   getNamingRank,
@@ -38,9 +39,6 @@ const AREA_SIDES = [
   [0, -2],
 ];
 
-/** A rectangle, given by its centre. */
-export interface LabelBox extends PixelPoint, ElementSize {}
-
 interface LabelRequest extends PixelPoint {
   id: string;
   text: string;
@@ -59,12 +57,6 @@ function estimateLabelWidth(text: string): number {
   const wideCount = text.match(/[A-Z0-9mw]/g)?.length ?? 0;
   return (
     wideCount * UPPERCASE_WIDTH_PT + (text.length - wideCount) * LOWERCASE_WIDTH_PT + 2 * PADDING_PT
-  );
-}
-
-function isOverlapping(a: LabelBox, b: LabelBox): boolean {
-  return (
-    Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2
   );
 }
 

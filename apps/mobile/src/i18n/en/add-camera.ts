@@ -59,7 +59,7 @@ export const addCamera = {
     received: 'The first image has arrived',
     openLive: 'Open Live',
     leaveTitle: 'Have you entered the key?',
-    leaveMessage: 'It cannot be shown again. The camera keeps waiting for its first image.',
+    leaveMessage: 'It cannot be shown again, but you can create a new one in Camera settings.',
     leave: 'Leave',
     stay: 'Stay',
   },

@@ -40,6 +40,18 @@ export const cameraSettings = {
     address: 'Address',
     addressHint: 'Checked by fetching one image. The camera keeps its history.',
   },
+  upload: {
+    title: 'Upload settings',
+    caption: 'The address, username and key for indi-allsky',
+    replace: 'Create a new key',
+    replaceCaption: 'The current key cannot be shown again',
+    confirmTitle: 'Replace the key?',
+    confirmMessage:
+      'Uploads stop until you enter the new key in indi-allsky. The camera keeps its history.',
+    confirm: 'Replace',
+    unusedTitle: 'Nothing to set up',
+    unusedMessage: 'Only indi-allsky cameras upload with a key.',
+  },
   sharing: {
     title: 'Sharing',
     footer: 'These switches apply at once. Others see the location only to about 10 km.',

@@ -14,6 +14,8 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   share: 'Share',
+  shareLink: 'Share link',
+  linkCopied: 'Link copied',
   loadFailed: 'Could not load this',
   notFound: 'Not found',
   offlineTitle: 'You are offline',

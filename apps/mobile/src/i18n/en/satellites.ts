@@ -6,7 +6,7 @@ export const satellites = {
     passes: "Tonight's passes",
     globe: 'Globe',
   },
-  magnitude: 'mag {{value}}',
+  magnitude: 'mag\u00A0{{value}}',
   sunlit: 'Sunlit',
   eclipsed: "In Earth's shadow",
   elements: {

@@ -1,4 +1,5 @@
 import type { PixelPoint } from '@nightdome/contracts';
+import { isOverlapping, type LabelBox } from '../../components/label-box.ts';
 import type { MapMarker } from '../map-view.ts';
 import type { MapViewport } from './map-viewport.ts';
 
@@ -12,11 +13,6 @@ const SYMBOL_SIZE_PT = 14;
 const TOWN_CLEARANCE_PT = 12;
 const AREA_PER_TOWN_PT2 = 10_000;
 
-interface Box extends PixelPoint {
-  width: number;
-  height: number;
-}
-
 export interface PlacedMarker extends MapMarker, PixelPoint {
   /** Where the label lies from the symbol, as −1, 0 or 1 on each axis; null where none fits. */
   labelSide: PixelPoint | null;
@@ -29,11 +25,11 @@ const LABEL_SIDES: PixelPoint[] = [
   { x: 0, y: 1 },
 ];
 
-function getSymbolBox({ x, y }: PixelPoint): Box {
+function getSymbolBox({ x, y }: PixelPoint): LabelBox {
   return { x, y, width: SYMBOL_SIZE_PT, height: SYMBOL_SIZE_PT };
 }
 
-function getLabelBox({ x, y }: PixelPoint, label: string, side: PixelPoint): Box {
+function getLabelBox({ x, y }: PixelPoint, label: string, side: PixelPoint): LabelBox {
   const width = label.length * CHARACTER_WIDTH_PT;
   return {
     x: x + (side.x * (SYMBOL_SIZE_PT + width + 1)) / 2,
@@ -44,7 +40,7 @@ function getLabelBox({ x, y }: PixelPoint, label: string, side: PixelPoint): Box
 }
 
 /** Points along the straight line from the first to the last point of `track`. */
-function getTrackBoxes(track: PixelPoint[]): Box[] {
+function getTrackBoxes(track: PixelPoint[]): LabelBox[] {
   const [start, end] = [track[0], track[track.length - 1]];
   const count = track.length && Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / 4);
   return Array.from({ length: count }, (_value, index) => ({
@@ -62,17 +58,12 @@ export function placeMarkers(
   markers: MapMarker[],
   towns: MapMarker[],
 ): PlacedMarker[] {
-  const isInside = (box: Box): boolean =>
+  const isInside = (box: LabelBox): boolean =>
     Math.min(box.x, width - box.x) >= box.width / 2 + 2 &&
     Math.min(box.y, height - FOOTER_HEIGHT_PT - box.y) >= box.height / 2 + 2;
   const occupied = [...getTrackBoxes(track), ...markers.map(projectPoint).map(getSymbolBox)];
-  const isFree = (box: Box, clearancePt: number): boolean =>
-    isInside(box) &&
-    occupied.every(
-      (other) =>
-        Math.abs(box.x - other.x) >= (box.width + other.width) / 2 + clearancePt ||
-        Math.abs(box.y - other.y) >= (box.height + other.height) / 2 + clearancePt,
-    );
+  const isFree = (box: LabelBox, clearancePt: number): boolean =>
+    isInside(box) && !occupied.some((other) => isOverlapping(box, other, clearancePt));
 
   const placed: PlacedMarker[] = [];
   const maxCount = markers.length + (width * height) / AREA_PER_TOWN_PT2;

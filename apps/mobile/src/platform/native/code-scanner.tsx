@@ -1,31 +1,16 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Camera,
-  useCameraDevice,
-  useCameraPermission,
-  useCodeScanner,
-} from 'react-native-vision-camera';
+import { Camera, useCodeScanner } from 'react-native-vision-camera';
 import type { CodeScanner, CodeScannerProps } from '../code-scanner.ts';
+import { useRearCamera } from './useRearCamera.ts';
 
 function NativeCodeScanner({ onCode, onFailure }: CodeScannerProps): ReactNode {
-  const { hasPermission, requestPermission } = useCameraPermission();
-  const device = useCameraDevice('back');
+  const device = useRearCamera(onFailure);
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
     onCodeScanned: (codes) => codes.forEach(({ value }) => value && onCode(value)),
   });
-  const reportFailure = useEffectEvent(onFailure);
-
-  useEffect(() => {
-    if (!hasPermission) {
-      void requestPermission().then((isGranted) => isGranted || reportFailure('denied'));
-    } else if (!device) {
-      reportFailure('unavailable');
-    }
-  }, [hasPermission, requestPermission, device]);
-
-  if (!hasPermission || !device) return null;
+  if (!device) return null;
   return (
     <Camera
       isActive

@@ -4,16 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
-import { CopyRow } from '../../components/CopyRow.tsx';
-import { Group } from '../../components/Group.tsx';
 import { LeaveGuard } from '../../components/LeaveGuard.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { ProgressLabel } from '../../components/ProgressLabel.tsx';
-import { Row } from '../../components/Row.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useCameras } from '../../hooks/useCameras.ts';
-import { resolveServerUrl } from '../../services/api-client.ts';
 import type { UploadCredentials } from './upload-credentials.ts';
+import { UploadValues } from './UploadValues.tsx';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
@@ -28,7 +25,6 @@ export function UploadSetup({ cameraId, credentials }: UploadSetupProps): ReactN
   const navigation = useNavigation();
   const cameras = useCameras({ pollIntervalMs: POLL_INTERVAL_MS });
   const hasImage = Boolean(cameras.data?.items.find(({ id }) => id === cameraId)?.latestImage);
-  const uploadUrl = resolveServerUrl(`/ingest/indi-allsky/${cameraId}`);
 
   const footer = hasImage ? (
     <>
@@ -46,22 +42,7 @@ export function UploadSetup({ cameraId, credentials }: UploadSetupProps): ReactN
 
   return (
     <Screen title={t('title')} footer={footer}>
-      <Notice icon="key-outline" title={t('onceTitle')} message={t('onceMessage')} />
-      {uploadUrl.startsWith('http:') && (
-        <Notice tone="warning" title={t('httpsTitle')} message={t('httpsMessage')} />
-      )}
-      <Group title={t('valuesGroup')}>
-        <CopyRow label={t('url')} value={uploadUrl} />
-        <CopyRow label={t('user')} value={credentials.apiUser} />
-        <CopyRow label={t('key')} value={credentials.apiKey} />
-      </Group>
-      <Group title={t('settingsGroup')} footer={t('settingsFooter')}>
-        <Row title={t('enable')} value={t('on')} />
-        <Row title={t('afterS3')} value={t('off')} />
-        <Row title={t('emptyFile')} value={t('off')} />
-        <Row title={t('images')} value="1" />
-        <Row title={t('panoramas')} value="0" />
-      </Group>
+      <UploadValues cameraId={cameraId} {...credentials} />
       <LeaveGuard
         isActive={!hasImage}
         texts={{

@@ -38,6 +38,14 @@ export function CameraGroup({ camera }: { camera: Camera }): ReactNode {
             onPress={() => setOpenDialog('address')}
           />
         )}
+        {camera.kind === 'typeA' && (
+          <Row
+            icon="key-outline"
+            title={t('cameraSettings.upload.title')}
+            caption={t('cameraSettings.upload.caption')}
+            onPress={() => navigation.navigate('UploadSettings')}
+          />
+        )}
         {camera.kind === 'own' && (
           <Row
             icon="wifi"

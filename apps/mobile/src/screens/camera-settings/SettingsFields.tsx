@@ -6,13 +6,14 @@ import { Card } from '../../components/Card.tsx';
 import { Field } from '../../components/Field.tsx';
 import { Group } from '../../components/Group.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
+import { EVENT_ICONS, EVENT_TONES } from '../events/event-appearance.ts';
 import type { SettingsControl } from './useSettingsEditor.ts';
 
 const CAPTURE_FIELDS = ['maxExposureMs', 'gain', 'dayNightThresholdLux'] as const;
-const TOGGLE_APPEARANCES = {
-  detectMeteors: { icon: 'meteor', tone: 'accent' },
-  detectAurora: { icon: 'aurora', tone: 'good' },
-  detectLightning: { icon: 'lightning-bolt-outline', tone: 'warning' },
+const DETECTED_TYPES = {
+  detectMeteors: 'meteor',
+  detectAurora: 'aurora',
+  detectLightning: 'lightning',
 } as const;
 
 export interface SettingsFieldsProps {
@@ -53,7 +54,8 @@ export function SettingsFields({ kind, control, isDisabled }: SettingsFieldsProp
             name={name}
             render={({ field }) => (
               <SwitchRow
-                {...TOGGLE_APPEARANCES[name]}
+                icon={EVENT_ICONS[DETECTED_TYPES[name]]}
+                tone={EVENT_TONES[DETECTED_TYPES[name]]}
                 title={t(`cameraSettings.detection.${name}`)}
                 value={field.value}
                 onValueChange={field.onChange}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardGrid } from '../../components/CardGrid.tsx';
 import { Group } from '../../components/Group.tsx';
 import { NoCameraState } from '../../components/NoCameraState.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
 import { Row } from '../../components/Row.tsx';
-import { Stack } from '../../components/Stack.tsx';
 import { CAMERA_POLL_INTERVAL_MS, useCameras } from '../../hooks/useCameras.ts';
 import { CameraCard } from './CameraCard.tsx';
 
@@ -39,11 +39,11 @@ export function CameraList(): ReactNode {
           <NoCameraState />
         ) : (
           <>
-            <Stack>
+            <CardGrid gap="md">
               {items.map((camera) => (
                 <CameraCard key={camera.id} camera={camera} />
               ))}
-            </Stack>
+            </CardGrid>
             <AddCameraGroup />
           </>
         )

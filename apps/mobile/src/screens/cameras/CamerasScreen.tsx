@@ -21,6 +21,7 @@ export function CamerasScreen(): ReactNode {
           onPress={() => navigation.navigate('AppSettings')}
         />
       }
+      isWide
       onRefresh={refetchVisibleQueries}
     >
       <CameraList />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
-import { formatDate, formatLocalTime, UTC_RULES } from '../../format/time.ts';
+import { formatDate, formatFileStem, UTC_RULES } from '../../format/time.ts';
 import { useApiQuery } from '../../hooks/useApiQuery.ts';
 import { useCameras } from '../../hooks/useCameras.ts';
 import type { RootScreenProps } from '../../navigation/types.ts';
@@ -24,7 +24,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
         event && (
           <ShareButton
             url={event.imageUrl}
-            fileStem={`${event.type}-${formatLocalTime(event.at, rules, 'yyyyMMddHHmmss')}`}
+            fileStem={formatFileStem(event.type, event.at, rules)}
             label={t('common.share')}
           />
         )

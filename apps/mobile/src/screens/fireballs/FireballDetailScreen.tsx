@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { ShareLinkButton } from '../../components/ShareLinkButton.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
 import { UTC_RULES } from '../../format/time.ts';
 import { useApiQuery } from '../../hooks/useApiQuery.ts';
@@ -36,6 +37,14 @@ export function FireballDetailScreen({
     <Screen
       title={t('fireballs.detailTitle')}
       subtitle={query.data && formatFireballTime(query.data.at, ownCamera ?? UTC_RULES)}
+      actions={
+        query.data?.status === 'solved' && (
+          <ShareLinkButton
+            path={`/app/fireballs/${query.data.id}`}
+            title={t('fireballs.detailTitle')}
+          />
+        )
+      }
       onRefresh={query.refetch}
       isWide
     >

@@ -1,5 +1,5 @@
 import type { Image, LocalTimeRules } from '@nightdome/contracts';
-import { formatExposure, formatLocalTime } from '../../format/time.ts';
+import { formatExposure, formatFileStem, formatLocalTime } from '../../format/time.ts';
 import { t } from '../../i18n/index.ts';
 
 export interface ViewerItem {
@@ -37,6 +37,6 @@ export function createImageItem(image: Image, rules: LocalTimeRules): ViewerItem
     thumbUrl,
     title: formatLocalTime(takenAt, rules, 'd MMM yyyy, HH:mm:ss'),
     caption: details.join(' · '),
-    fileStem: `image-${formatLocalTime(takenAt, rules, 'yyyyMMddHHmmss')}`,
+    fileStem: formatFileStem('image', takenAt, rules),
   };
 }

@@ -13,6 +13,7 @@ import { formatNumber, formatPercent } from '../../format/quantities.ts';
 import { formatNightDate } from '../../format/time.ts';
 import { useNowMs } from '../../hooks/useNowMs.ts';
 import { createStyles } from '../../theme/create-styles.ts';
+import { EVENT_ICONS, EVENT_TONES } from '../events/event-appearance.ts';
 import { describeMissingProducts } from './night-status.ts';
 
 interface NightCardProps {
@@ -61,12 +62,18 @@ export function NightCard({ night, rules }: NightCardProps): ReactNode {
         </Stack>
         <Stack direction="row" gap="xs" isWrapping style={styles.shrinkable}>
           {night.isInProgress && keogramThumbUrl !== null && (
-            <Pill tone="accent" label={t('nights.inProgress')} />
+            <Pill icon="progress-clock" label={t('nights.inProgress')} />
           )}
           {meteorCount > 0 && (
-            <Pill tone="violet" label={t('nights.meteorCount', { count: meteorCount })} />
+            <Pill
+              tone={EVENT_TONES.meteor}
+              icon={EVENT_ICONS.meteor}
+              label={t('nights.meteorCount', { count: meteorCount })}
+            />
           )}
-          {night.hasAurora && <Pill tone="good" label={t('nights.aurora')} />}
+          {night.hasAurora && (
+            <Pill tone={EVENT_TONES.aurora} icon={EVENT_ICONS.aurora} label={t('nights.aurora')} />
+          )}
           {night.timelapseFailure !== null && (
             <Pill tone="warning" label={t('nights.noTimelapse')} />
           )}

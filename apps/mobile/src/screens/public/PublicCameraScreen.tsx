@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
 import { Screen } from '../../components/Screen.tsx';
+import { ShareLinkButton } from '../../components/ShareLinkButton.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
 import { formatCoordinates } from '../../format/quantities.ts';
 import { useApiQuery } from '../../hooks/useApiQuery.ts';
@@ -27,6 +28,9 @@ export function PublicCameraScreen({ route }: RootScreenProps<'PublicCamera'>): 
     <Screen
       title={camera?.name ?? t('publicPages.pageTitle')}
       subtitle={camera && t('publicPages.near', { coordinates: formatCoordinates(camera, 1) })}
+      actions={
+        camera && <ShareLinkButton path={`/app/public/${route.params.slug}`} title={camera.name} />
+      }
       onRefresh={query.refetch}
     >
       {camera ? (

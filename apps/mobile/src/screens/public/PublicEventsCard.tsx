@@ -7,7 +7,7 @@ import { CachedImage } from '../../components/CachedImage.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
-import { formatDateTime, formatLocalTime } from '../../format/time.ts';
+import { formatDateTime, formatFileStem } from '../../format/time.ts';
 import { MediaViewer } from '../gallery/MediaViewer.tsx';
 import type { ViewerItem } from '../gallery/viewer-items.ts';
 
@@ -20,7 +20,7 @@ export function PublicEventsCard({ camera }: { camera: PublicCameraDetail }): Re
     thumbUrl: imageUrl,
     title: t(`events.types.${type}`),
     caption: formatDateTime(at, camera),
-    fileStem: `${type}-${formatLocalTime(at, camera, 'yyyyMMddHHmmss')}`,
+    fileStem: formatFileStem(type, at, camera),
   }));
   const openIndex = items.findIndex(({ id }) => id === openEventId);
 

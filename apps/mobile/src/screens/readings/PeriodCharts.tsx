@@ -1,7 +1,7 @@
 import type { Camera, ReadingSeries } from '@nightdome/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardGrid } from '../../components/chart/CardGrid.tsx';
+import { CardGrid } from '../../components/CardGrid.tsx';
 import { useChartCursor } from '../../components/chart/useChartCursor.ts';
 import { Text } from '../../components/Text.tsx';
 import { useUnits } from '../../hooks/useUnits.ts';

@@ -1,7 +1,7 @@
 import { MAX_GOOD_CLOUD_PCT } from '@nightdome/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardGrid } from '../../components/chart/CardGrid.tsx';
+import { CardGrid } from '../../components/CardGrid.tsx';
 import { ErrorNotice } from '../../components/ErrorNotice.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
 import { Stack } from '../../components/Stack.tsx';

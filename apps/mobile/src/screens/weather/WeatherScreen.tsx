@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CameraScreen } from '../../components/CameraScreen.tsx';
 import { Card } from '../../components/Card.tsx';
-import { CardGrid } from '../../components/chart/CardGrid.tsx';
+import { CardGrid } from '../../components/CardGrid.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';

@@ -5,7 +5,7 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <!-- QR pairing and the AR sky view. -->
     <uses-permission android:name="android.permission.CAMERA" />
-    <!-- "Use my location"; joining a Wi-Fi network also requires the fine location. -->
+    <!-- "Use my location" and the AR sky view; joining a Wi-Fi network also requires the fine location. -->
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <!-- The camera's setup hotspot. -->

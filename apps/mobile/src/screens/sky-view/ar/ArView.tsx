@@ -4,7 +4,6 @@ import {
   type PreviewGeometry,
 } from '@nightdome/astronomy';
 import { type Camera, DAY_MS } from '@nightdome/contracts';
-import { darkPalette } from '@nightdome/design-tokens';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MediaSurface } from '../../../components/MediaSurface.tsx';
@@ -12,7 +11,8 @@ import type { SkyObject } from '../../../components/sky/sky-scene.ts';
 import { useNowMs } from '../../../hooks/useNowMs.ts';
 import { useWakeLock } from '../../../hooks/useWakeLock.ts';
 import { usePlatform } from '../../../platform/usePlatform.ts';
-import { type Theme, ThemeContext, useTheme } from '../../../theme/useTheme.ts';
+import { DARK_THEME } from '../../../theme/ThemeProvider.tsx';
+import { ThemeContext, useTheme } from '../../../theme/useTheme.ts';
 import { useSkyScene } from '../useSkyScene.ts';
 import { ArSky } from './ArSky.tsx';
 import { PositionRow } from './PositionRow.tsx';
@@ -22,8 +22,6 @@ import { useObserverSite } from './useObserverSite.ts';
 const MAX_STAR_MAGNITUDE = 5;
 /** The fastest satellite moves about two points in this time. */
 const OVERFLIGHT_INTERVAL_MS = 200;
-/** AR is used in the dark, where the light palette would dazzle. */
-const DARK_THEME: Theme = { name: 'dark', colors: darkPalette };
 
 interface ArViewProps {
   camera: Camera;
@@ -49,6 +47,7 @@ export function ArView({ camera, onClose, onCameraDenied, onOpenEvent }: ArViewP
   const { scene } = useSkyScene({ camera, site, nowMs, maxStarMagnitude: MAX_STAR_MAGNITUDE });
   useWakeLock();
 
+  // AR is used in the dark, where the light palette would dazzle.
   return (
     <ThemeContext value={theme.name === 'light' ? DARK_THEME : theme}>
       {hasPreview && (

@@ -14,7 +14,7 @@ import {
 import Svg from 'react-native-svg';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { findObjectAt, MAX_TAP_DISTANCE_PT } from '../../../components/sky/find-object.ts';
-import type { LabelBox } from '../../../components/sky/label-layout.ts';
+import type { LabelBox } from '../../../components/label-box.ts';
 import { createChartProjection } from '../../../components/sky/sky-projection.ts';
 import type { SkyObject, SkyScene } from '../../../components/sky/sky-scene.ts';
 import { SkyLayers } from '../../../components/sky/SkyLayers.tsx';

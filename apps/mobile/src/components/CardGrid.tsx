@@ -1,15 +1,21 @@
 import { spacing } from '@nightdome/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsDesktop } from '../../hooks/useIsDesktop.ts';
+import { useIsDesktop } from '../hooks/useIsDesktop.ts';
+
+interface CardGridProps {
+  gap?: keyof typeof spacing;
+  children: ReactElement[];
+}
 
 /** One column on a phone and two on a desktop. Each child needs a key. */
-export function CardGrid({ children }: { children: ReactElement[] }): ReactNode {
+export function CardGrid({ gap = 'lg', children }: CardGridProps): ReactNode {
   const width = useIsDesktop() ? '50%' : '100%';
+  const padding = spacing[gap] / 2;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { margin: -padding }]}>
       {children.map((child) => (
-        <View key={child.key} style={[styles.cell, { width }]}>
+        <View key={child.key} style={{ width, padding }}>
           {child}
         </View>
       ))}
@@ -18,6 +24,5 @@ export function CardGrid({ children }: { children: ReactElement[] }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm },
-  cell: { padding: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });
