@@ -1,4 +1,4 @@
-import { mode } from 'd3-array';
+import { mode, range } from 'd3-array';
 import type { Frame } from '../frames/frame.ts';
 
 const SAMPLED_ROW_COUNT = 48;
@@ -13,52 +13,44 @@ const MIN_TEXT_ROW_COUNT = 3;
 /** A brighter background is an overexposed sky, in which branches would resemble text. */
 const MAX_BACKGROUND_LEVEL = 250;
 
-/** The brightest channel of each pixel, for evenly spaced rows of the frame's central half. */
-function sampleCentralRows({ width, height, channelCount, pixels }: Frame): Uint8Array[] {
-  const bitShift = pixels instanceof Uint16Array ? 8 : 0;
-  const channelStep = channelCount === 3 ? 1 : 0;
-  return Array.from({ length: SAMPLED_ROW_COUNT }, (_row, rowIndex) => {
-    const y = Math.floor(height * (0.25 + (0.5 * rowIndex) / SAMPLED_ROW_COUNT));
-    const row = new Uint8Array(Math.ceil(width / 2));
-    let offset = (y * width + (width >> 2)) * channelCount;
-    for (let x = 0; x < row.length; x++, offset += channelCount) {
-      const level = Math.max(
-        pixels[offset],
-        pixels[offset + channelStep],
-        pixels[offset + 2 * channelStep],
-      );
-      row[x] = level >> bitShift;
-    }
-    return row;
-  });
+/** The 8-bit level of the brightest channel of the pixel at `pixelIndex`. */
+function getPixelLevel({ channelCount, pixels }: Frame, pixelIndex: number): number {
+  const offset = pixelIndex * channelCount;
+  const sample =
+    channelCount === 1
+      ? pixels[offset]
+      : Math.max(pixels[offset], pixels[offset + 1], pixels[offset + 2]);
+  return pixels.BYTES_PER_ELEMENT === 1 ? sample : sample >> 8;
 }
 
 /** Recognises a capture program's status picture: large centred text on a solid background. */
 export function isTextPlacard(frame: Frame): boolean {
-  const rows = sampleCentralRows(frame);
-  const background = mode(rows.flatMap((row) => [row[0], row[row.length - 1]]));
-  let flatFraction = 0;
+  const { width, height } = frame;
+  // Evenly spaced rows of the frame's central half.
+  const rowLength = Math.ceil(width / 2);
+  const rowStarts = range(SAMPLED_ROW_COUNT).map(
+    (row) => Math.floor(height * (0.25 + (0.5 * row) / SAMPLED_ROW_COUNT)) * width + (width >> 2),
+  );
+  const rowEnds = rowStarts.flatMap((start) => [start, start + rowLength - 1]);
+  const background = mode(rowEnds, (pixelIndex) => getPixelLevel(frame, pixelIndex));
+  const maxUnevenCount = (1 - MIN_FLAT_FRACTION) * rowLength * SAMPLED_ROW_COUNT;
+  let unevenCount = 0;
   let textRowCount = 0;
-  for (const row of rows) {
-    let flatCount = 0;
+  for (const start of rowStarts) {
     let inkCount = 0;
     let strokeCount = 0;
     let wasInk = false;
-    for (const level of row) {
-      const contrast = Math.abs(level - background);
+    for (let pixelIndex = start; pixelIndex < start + rowLength; pixelIndex++) {
+      const contrast = Math.abs(getPixelLevel(frame, pixelIndex) - background);
       const isInk = contrast >= MIN_INK_CONTRAST;
-      if (contrast <= FLAT_TOLERANCE) flatCount++;
+      if (contrast > FLAT_TOLERANCE) unevenCount++;
       if (isInk) inkCount++;
       if (isInk && !wasInk) strokeCount++;
       wasInk = isInk;
     }
-    flatFraction += flatCount / row.length / rows.length;
-    const hasEnoughInk = inkCount >= MIN_INK_FRACTION_PER_TEXT_ROW * row.length;
+    if (unevenCount > maxUnevenCount) return false;
+    const hasEnoughInk = inkCount >= MIN_INK_FRACTION_PER_TEXT_ROW * rowLength;
     if (hasEnoughInk && strokeCount >= MIN_STROKES_PER_TEXT_ROW) textRowCount++;
   }
-  return (
-    background <= MAX_BACKGROUND_LEVEL &&
-    flatFraction >= MIN_FLAT_FRACTION &&
-    textRowCount >= MIN_TEXT_ROW_COUNT
-  );
+  return background <= MAX_BACKGROUND_LEVEL && textRowCount >= MIN_TEXT_ROW_COUNT;
 }
