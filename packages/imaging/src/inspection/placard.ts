@@ -6,6 +6,9 @@ const SAMPLED_ROW_COUNT = 48;
 const FLAT_TOLERANCE = 2;
 const MIN_FLAT_FRACTION = 0.45;
 const MIN_INK_CONTRAST = 48;
+/** Between this and ink lie half tones, which letters have only at their edges, unlike aurora. */
+const MIN_HALF_TONE_CONTRAST = 16;
+const MAX_HALF_TONES_PER_STROKE = 6;
 const MIN_STROKES_PER_TEXT_ROW = 4;
 /** Stars cover far less of a row than letters do. */
 const MIN_INK_FRACTION_PER_TEXT_ROW = 0.08;
@@ -36,6 +39,8 @@ export function isTextPlacard(frame: Frame): boolean {
   const maxUnevenCount = (1 - MIN_FLAT_FRACTION) * rowLength * SAMPLED_ROW_COUNT;
   let unevenCount = 0;
   let textRowCount = 0;
+  let halfToneCount = 0;
+  let totalStrokeCount = 0;
   for (const start of rowStarts) {
     let inkCount = 0;
     let strokeCount = 0;
@@ -45,12 +50,18 @@ export function isTextPlacard(frame: Frame): boolean {
       const isInk = contrast >= MIN_INK_CONTRAST;
       if (contrast > FLAT_TOLERANCE) unevenCount++;
       if (isInk) inkCount++;
+      else if (contrast >= MIN_HALF_TONE_CONTRAST) halfToneCount++;
       if (isInk && !wasInk) strokeCount++;
       wasInk = isInk;
     }
     if (unevenCount > maxUnevenCount) return false;
+    totalStrokeCount += strokeCount;
     const hasEnoughInk = inkCount >= MIN_INK_FRACTION_PER_TEXT_ROW * rowLength;
     if (hasEnoughInk && strokeCount >= MIN_STROKES_PER_TEXT_ROW) textRowCount++;
   }
-  return background <= MAX_BACKGROUND_LEVEL && textRowCount >= MIN_TEXT_ROW_COUNT;
+  return (
+    background <= MAX_BACKGROUND_LEVEL &&
+    textRowCount >= MIN_TEXT_ROW_COUNT &&
+    halfToneCount <= MAX_HALF_TONES_PER_STROKE * totalStrokeCount
+  );
 }
