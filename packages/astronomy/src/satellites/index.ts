@@ -3,7 +3,6 @@ export * from './overhead.ts';
 export type { ElementSet } from './parsing/element-set.ts';
 export * from './parsing/orbit-file.ts';
 export { OrbitFileError } from './parsing/records.ts';
-export type { StandardMagnitude } from './parsing/standard-magnitudes.ts';
 export * from './passes.ts';
 export * from './path-interpolation.ts';
 export {

@@ -9,11 +9,7 @@ export {
 export { parseEcsv } from './ecsv-reader.ts';
 export { formatEcsv, formatEcsvFileName } from './ecsv-writer.ts';
 export { MAX_FALL_END_HEIGHT_KM, predictFall, UNKNOWN_WIND_MARGIN_KM } from './fall-area.ts';
-export type { MeteorObservation, ObservedPoint } from './observation.ts';
-export {
-  solveTrajectory,
-  type TrajectoryMember,
-  type TrajectoryResult,
-} from './solve-trajectory.ts';
-export { FileFormatError, MAX_TABLE_TEXT_LENGTH } from './text-table.ts';
+export type { MeteorObservation } from './observation.ts';
+export { solveTrajectory, type TrajectoryResult } from './solve-trajectory.ts';
+export { MAX_TABLE_TEXT_LENGTH } from './text-table.ts';
 export { parseWindProfile } from './wind-profile.ts';
