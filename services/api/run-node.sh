@@ -8,4 +8,4 @@ export MALLOC_ARENA_MAX=1 MALLOC_MMAP_THRESHOLD_=33554432 MALLOC_TRIM_THRESHOLD_
 # --initial-old-space-size  A decoded frame fits below the limit that starts a full collection.
 # --retain-maps-for-n-gc    Object shapes, and the code optimized for them, survive between frames.
 # --single-threaded-gc      The heaps are so small that helper threads cost more than they save.
-exec node --initial-old-space-size=56 --retain-maps-for-n-gc=1000 --single-threaded-gc "$@"
+exec node --initial-old-space-size=48 --retain-maps-for-n-gc=1000 --single-threaded-gc "$@"

@@ -48,7 +48,7 @@ const configSchema = z.object({
   signInLimitPerClient: positiveIntegerSchema.default(60),
   minFreeDiskMb: integerSchema.default(1024),
   workerCount: positiveIntegerSchema.default(availableParallelism()),
-  workerCacheMb: positiveIntegerSchema.default(128),
+  workerCacheMb: positiveIntegerSchema.default(32),
   ffmpegPath: z.string().default('ffmpeg'),
   logLevel: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -33,6 +33,13 @@ export function getOwnedEvent(
   return row;
 }
 
+/** Naming the types lets SQLite read only the newest events of each camera and type. */
+function matchEventType(type: EventRow['type'] | 'fireball' | undefined): SQL | undefined {
+  return type === 'fireball'
+    ? and(eq(events.type, 'meteor'), isNotNull(events.fireballId))
+    : inArray(events.type, type ? [type] : eventTypeSchema.options);
+}
+
 export function listEvents(
   context: ServerContext,
   user: UserRow,
@@ -59,12 +66,13 @@ export function listEvents(
         inArray(nightId ? sql`+${events.cameraId}` : sql`${events.cameraId}`, cameraIds),
         nightId ? eq(events.nightId, nightId) : undefined,
         eq(events.isDismissed, state === 'dismissed'),
-        type && (type === 'fireball' ? isNotNull(events.fireballId) : eq(events.type, type)),
+        matchEventType(type),
         from ? gte(events.atMs, Date.parse(from)) : undefined,
         createCursorCondition(cursor, events.atMs, events.id),
       ),
     )
-    .orderBy(desc(events.atMs), desc(events.id))
+    // Dismissed events are rare, so sorting them is faster than scanning in time order.
+    .orderBy(desc(state === 'dismissed' ? sql`+${events.atMs}` : events.atMs), desc(events.id))
     .limit(limit + 1)
     .all();
   return createPage(

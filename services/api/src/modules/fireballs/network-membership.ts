@@ -47,8 +47,9 @@ export function submitEvent(context: ServerContext, camera: CameraRow, event: Ev
 export function anonymizeContributions({ database }: ServerContext, camera: CameraRow): void {
   const fireballIds = database
     .select({ id: events.fireballId })
-    .from(events)
-    .where(eq(events.cameraId, camera.id));
+    .from(networkObservations)
+    .innerJoin(events, eq(events.id, networkObservations.eventId))
+    .where(eq(networkObservations.cameraId, camera.id));
   database
     .update(fireballs)
     .set({ deletedCameraCount: sql`${fireballs.deletedCameraCount} + 1` })

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context.ts';
 /** Boards without a clock battery start in 1970, or on the first day of 2000. */
 export const EARLIEST_TIME_MS = Date.UTC(2001, 0);
 /** A frame dated further ahead would stay the latest image until that time. */
-const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
+export const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
 
 export interface CaptureTime {
   /** Start of the exposure. */

@@ -1,7 +1,7 @@
 import type { TimeInterval } from '@nightdome/astronomy';
-import { MINUTE_MS } from '@nightdome/contracts';
 import { and, desc, eq, gte, lt, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { MAX_CLOCK_LEAD_MS } from '../images/capture-time.ts';
 import {
   hourlyRollups,
   type NightlyRollupRow,
@@ -9,9 +9,6 @@ import {
   type ReadingRow,
   readings,
 } from './tables.ts';
-
-/** A reading dated further ahead came from a fast clock, and does not describe the present. */
-export const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
 
 export function matchReadings(cameraId: string, { startMs, endMs }: TimeInterval): SQL | undefined {
   return and(

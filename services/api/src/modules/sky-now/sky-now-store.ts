@@ -1,15 +1,13 @@
 import { getSunAltitudeDeg } from '@nightdome/astronomy';
-import { EMPTY_FRAME_REPORT, formatTimestamp, MINUTE_MS, type SkyNow } from '@nightdome/contracts';
+import { EMPTY_FRAME_REPORT, formatTimestamp, type SkyNow } from '@nightdome/contracts';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { definePreparedQuery, defineRowQueries } from '../../database/prepared-queries.ts';
 import type { ProcessedFrame } from '../../server-events.ts';
 import { updateCameraRow } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
+import { MAX_CLOCK_LEAD_MS } from '../images/capture-time.ts';
 import { latestReports } from './tables.ts';
-
-/** A report dated further ahead came from a fast clock, and must not outlast its correction. */
-const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
 
 const reportRows = defineRowQueries(latestReports, latestReports.cameraId);
 const getReportTimeQuery = definePreparedQuery((database) =>

@@ -70,6 +70,12 @@ async function ingestFetchedImage(
   return { ...validators, contentHash, publishedAtMs, imageId: image.id };
 }
 
+/** Each camera has its own phase, so polls that were due together, as after a restart, spread out. */
+function getNextPollMs(cameraId: string, afterMs: number, intervalMs: number): number {
+  const phaseMs = hash('sha256', cameraId, 'buffer').readUInt32BE();
+  return afterMs + intervalMs - ((afterMs + phaseMs) % intervalMs);
+}
+
 /** Polls once, or takes the `prefetched` picture, and schedules the next poll with backoff. */
 export async function pollSource(
   context: ServerContext,
@@ -86,7 +92,7 @@ export async function pollSource(
       (await fetchSource(context, camera, { timeoutMs: POLL_TIMEOUT_MS, validators: source }));
     updateSource(context, camera.id, {
       ...(fetched && (await ingestFetchedImage(context, camera, source, fetched))),
-      nextPollAtMs: startMs + intervalMs,
+      nextPollAtMs: getNextPollMs(camera.id, startMs, intervalMs),
       failureCount: 0,
       errorCode: null,
     });

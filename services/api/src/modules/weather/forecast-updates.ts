@@ -10,7 +10,7 @@ import type { ServerContext } from '../../context.ts';
 import { enqueueJob, type JobDefinition } from '../../jobs/job-queue.ts';
 import type { ProcessedFrame } from '../../server-events.ts';
 import { findActiveCamera } from '../cameras/camera-queries.ts';
-import { MAX_CLOCK_LEAD_MS } from '../readings/reading-queries.ts';
+import { MAX_CLOCK_LEAD_MS } from '../images/capture-time.ts';
 import { archiveForecasts } from './forecast-archive.ts';
 import { findNowcastRow } from './load-outlook.ts';
 import { type NowcastRow, nowcasts } from './tables.ts';
