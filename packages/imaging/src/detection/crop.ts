@@ -1,6 +1,6 @@
 import { clampValue } from '@nightdome/astronomy';
 import type { Detection, PixelPoint } from '@nightdome/contracts';
-import { bisectLeft, cumsum, extent } from 'd3-array';
+import { bisectLeft, cumsum, extent, range } from 'd3-array';
 import type { FrameDetection, FrameInput } from '../analysis/types.ts';
 import { createDisplayFrame, createFramePipeline } from '../frames/encode-frame.ts';
 import type { Frame } from '../frames/frame.ts';
@@ -52,18 +52,31 @@ function extractBox(frame: Frame, { left, top, width, height }: CropBox): Frame 
   return { width, height, channelCount, pixels };
 }
 
-/** The gain and offset that darken the sky and lift the highlights of the 8-bit `crop`. */
-function getContrastStretch({ pixels }: Frame): [gain: number, offset: number] {
+function measureChannelLevels(
+  { pixels, channelCount }: Frame,
+  channel: number,
+): { skyLevel: number; contrast: number } {
   const counts = new Uint32Array(WHITE_LEVEL + 1);
-  for (let index = 0; index < pixels.length; index++) counts[pixels[index]]++;
+  for (let index = channel; index < pixels.length; index += channelCount) counts[pixels[index]]++;
   const cumulativeCounts = cumsum(counts);
-  const skyLevel = bisectLeft(cumulativeCounts, pixels.length / 2);
-  const highlightLevel = bisectLeft(cumulativeCounts, pixels.length * HIGHLIGHT_QUANTILE);
-  const gain = Math.min(
-    MAX_CONTRAST_GAIN,
-    (WHITE_LEVEL - TARGET_SKY_LEVEL) / (highlightLevel - skyLevel),
+  const pixelCount = pixels.length / channelCount;
+  const skyLevel = bisectLeft(cumulativeCounts, pixelCount / 2);
+  const highlightLevel = bisectLeft(cumulativeCounts, pixelCount * HIGHLIGHT_QUANTILE);
+  return { skyLevel, contrast: highlightLevel - skyLevel };
+}
+
+/** The gain and channel offsets that lift the highlights of the 8-bit `crop` and keep its sky's tint. */
+function getContrastStretch(crop: Frame): [gain: number, offsets: number[]] {
+  const channels = range(crop.channelCount).map((channel) => measureChannelLevels(crop, channel));
+  const maxContrast = Math.max(...channels.map(({ contrast }) => contrast));
+  const gain = Math.min(MAX_CONTRAST_GAIN, (WHITE_LEVEL - TARGET_SKY_LEVEL) / maxContrast);
+  const maxSkyLevel = Math.max(...channels.map(({ skyLevel }) => skyLevel));
+  // A sky darker than the target is lifted with grey, because its tint is mostly rounding error.
+  const tintScale = TARGET_SKY_LEVEL / Math.max(TARGET_SKY_LEVEL, maxSkyLevel);
+  const offsets = channels.map(
+    ({ skyLevel }) => TARGET_SKY_LEVEL - tintScale * (maxSkyLevel - skyLevel) - gain * skyLevel,
   );
-  return [gain, TARGET_SKY_LEVEL - gain * skyLevel];
+  return [gain, offsets];
 }
 
 /** Encodes `detection.cropBox` of the frame or, for a stack, of its maximum. */
@@ -77,9 +90,12 @@ export async function attachCrop(input: FrameInput, detection: Detection): Promi
     MIN_OUTPUT_SIZE_PX,
     MAX_OUTPUT_SIZE_PX,
   );
-  const [gain, offset] = detection.startPx ? getContrastStretch(crop) : [1, 0];
+  const [gain, offsets] = detection.startPx ? getContrastStretch(crop) : [1, [0]];
   const cropJpeg = await createFramePipeline(crop)
-    .linear(gain, offset)
+    .linear(
+      offsets.map(() => gain),
+      offsets,
+    )
     .resize(sizePx, sizePx, { fit: 'inside' })
     .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
     .toBuffer();
