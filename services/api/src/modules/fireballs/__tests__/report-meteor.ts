@@ -1,14 +1,26 @@
-import { formatTimestamp } from '@nightdome/contracts';
-import { observeMeteoroid } from '../../../../../../dev/simulator/meteoroid.ts';
+import { type Detection, formatTimestamp } from '@nightdome/contracts';
+import {
+  type Meteoroid,
+  observeMeteoroid,
+  type ViewOptions,
+} from '../../../../../../dev/simulator/meteoroid.ts';
+import type { ServerContext } from '../../../context.ts';
+import type { CameraRow } from '../../cameras/tables.ts';
 import { recordEvent } from '../../events/record-event.ts';
 
 /** Records what `camera` sees of `meteoroid`, as its detector would. */
-export function reportMeteor(context, camera, meteoroid, cropJpeg, { changes = {}, ...view } = {}) {
+export function reportMeteor(
+  context: ServerContext,
+  camera: CameraRow,
+  meteoroid: Meteoroid,
+  cropJpeg: Buffer,
+  { changes = {}, ...view }: ViewOptions & { changes?: Partial<Detection> } = {},
+) {
   const { startMs, endMs, points } = observeMeteoroid(meteoroid, camera, {
     frameIntervalMs: 200,
     ...view,
   });
-  const detection = {
+  const detection: Detection = {
     type: 'meteor',
     confidence: 0.9,
     frameTakenAt: formatTimestamp(startMs),
