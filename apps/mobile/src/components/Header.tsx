@@ -29,7 +29,11 @@ function HeaderContent({
         <Text variant={variant} isHeading numberOfLines={2}>
           {title}
         </Text>
-        {isText && <Text variant="caption">{subtitle}</Text>}
+        {isText && (
+          <Text variant="caption" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
       </Stack>
       {hasControl && (
         <Stack direction="row" justify="flex-end" isFlexible>

@@ -1,5 +1,4 @@
 import { MINUTE_MS, type RouteName } from '@nightdome/contracts';
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
@@ -8,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { callApi, type ApiInput, type ApiOutput } from '../services/api-client.ts';
 import { buildQueryKey } from '../services/query-client.ts';
+import { useIsScreenFocused } from './useIsScreenFocused.ts';
 
 export interface ApiQueryOptions {
   /** Polls only while the screen is focused and the app is in the foreground. */
@@ -38,7 +38,7 @@ export function useObserverOptions({
   staleTimeMs,
 }: ApiQueryOptions): ObserverOptions {
   return {
-    enabled: useIsFocused() && isEnabled,
+    enabled: useIsScreenFocused() && isEnabled,
     refetchInterval: pollIntervalMs,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     meta: { isPersisted },

@@ -26,6 +26,8 @@ export async function initializeApp({
     usePreferenceStore.persist.rehydrate(),
     persistQueryClientRestore(persistenceOptions),
   ]);
+  // Persistence is throttled, so even a recent reply can predate a saved change.
+  void queryClient.invalidateQueries();
   useSessionStore.subscribe((session, previous) => {
     if (session.userId !== previous.userId || session.serverUrl !== previous.serverUrl)
       void clearCaches(mediaCache);

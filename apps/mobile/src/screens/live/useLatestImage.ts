@@ -1,7 +1,7 @@
 import { SECOND_MS, type Image } from '@nightdome/contracts';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { CAMERA_POLL_INTERVAL_MS } from '../../hooks/useCameras.ts';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused.ts';
 import type { MediaCache } from '../../platform/media-cache.ts';
 import { usePlatform } from '../../platform/usePlatform.ts';
 import { callApi, resolveServerUrl } from '../../services/api-client.ts';
@@ -35,7 +35,7 @@ export function useLatestImage(cameraId: string): UseQueryResult<Image | null> {
   return useQuery({
     queryKey: [...buildQueryKey('getLatestImage', { params: { id: cameraId } }), 'downloaded'],
     queryFn: () => fetchLatestImage(cameraId, mediaCache),
-    enabled: useIsFocused(),
+    enabled: useIsScreenFocused(),
     refetchInterval: ({ state }) =>
       state.data === null ? FIRST_IMAGE_POLL_INTERVAL_MS : CAMERA_POLL_INTERVAL_MS,
   });
