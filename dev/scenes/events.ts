@@ -90,7 +90,7 @@ function createAuroraDisplay(scene: Scene, timeMs: number): Transient {
   const { name, site } = scene;
   if (Math.abs(site.lat) < MIN_AURORA_LATITUDE_DEG) {
     const interval = getRareEventInterval(scene, LOW_LATITUDE_AURORA, timeMs);
-    return createAurora({ ...interval, brightness: 18.5, redFraction: 0.3, distanceKm: 210 });
+    return createAurora({ ...interval, brightness: 18.8, redFraction: 0.3, distanceKm: 210 });
   }
   const periodIndex = Math.floor(timeMs / AURORA_PERIOD_MS);
   const durationMs = (50 + 60 * createRandom(name, 'aurora', periodIndex)()) * MINUTE_MS;

@@ -15,7 +15,7 @@ const MAX_EXPOSURE_MS = 25 * SECOND_MS;
 /** At their real magnitudes, few satellites leave a visible trail in frames this small. */
 const SATELLITE_BRIGHTENING_MAG = 2.5;
 /** Closer to a real camera than the simulator's default. */
-const NOISE_SCALE = 2.2;
+const NOISE_SCALE = 3;
 
 export interface SceneFrameRequest {
   scene: Scene;

@@ -67,6 +67,8 @@ test('a meteor that two network cameras report 1 s apart is solved, with a track
 
   await page.goto('/app/fireballs');
   const row = page.getByRole('button', { name: /86 km to 24 km/ });
+  await expect(row).toBeVisible();
+  await expectAccessible(page);
   await saveScreenshots(page, 'fireball-list', () => expect(row).toBeVisible());
   await row.click();
 

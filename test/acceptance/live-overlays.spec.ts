@@ -115,14 +115,13 @@ test('constellations land on the stars of a mirrored, tilted Type B camera', asy
     tiltEastDeg: 5,
     centerX: 520,
   });
-  async function publishFrame() {
-    const nowMs = server.clock.getTimeMs();
+  async function publishFrame(endMs) {
     typeBCamera.publishImage(
-      await simulator.renderJpeg({ startMs: nowMs - 20_000, exposureMs: 20_000 }),
-      nowMs,
+      await simulator.renderJpeg({ startMs: endMs - 20_000, exposureMs: 20_000 }),
+      endMs,
     );
   }
-  await publishFrame();
+  await publishFrame(server.clock.getTimeMs());
   await createCamera(server.context, user.id, {
     ...DARK_SITE,
     kind: 'typeB',
@@ -132,8 +131,9 @@ test('constellations land on the stars of a mirrored, tilted Type B camera', asy
   });
   await server.runPendingWork();
   await verifyConstellationOverlay(page, async () => {
+    // The poll can start as soon as the clock moves, so the frame is published first.
+    await publishFrame(server.clock.getTimeMs() + FRAME_INTERVAL_MS);
     server.clock.addTime(FRAME_INTERVAL_MS);
-    await publishFrame();
     await server.runPendingWork();
   });
 

@@ -1,5 +1,4 @@
 export { expect } from '@playwright/test';
-export { type AcceptanceServer, API_CREDENTIALS, type TestUser } from './acceptance-server.ts';
 export * from './accessibility.ts';
 export * from './app-state.ts';
 export * from './fixtures.ts';
