@@ -7,8 +7,8 @@ import { type Contribution, isMeteorEvent } from './contributions.ts';
 import { type FireballRow, fireballs, networkObservations } from './tables.ts';
 import type { CorrelationResult } from './worker-tasks.ts';
 
-/** Fireballs start at −3 or −4, but the estimate for a saturated streak is too faint. */
-const MAX_UNSOLVED_MAGNITUDE = -2;
+/** The usual threshold of a fireball. A fainter meteor is listed only once it is solved. */
+const MAX_UNSOLVED_MAGNITUDE = -4;
 
 interface Membership {
   fireballId: string | null;
