@@ -29,6 +29,10 @@ function parseDate(text: string): string {
   throw new InvalidArgumentError('Expected a calendar date as YYYY-MM-DD.');
 }
 
+function parseTimeZone(timeZone: string): string {
+  return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+}
+
 async function printResult(result: Promise<unknown>): Promise<void> {
   console.log(JSON.stringify(await result, null, process.stdout.isTTY ? 2 : undefined));
 }
@@ -87,6 +91,7 @@ program
   .description('Add an Allsky or indi-allsky archive to a camera in DATA_DIRECTORY')
   .argument('<directory>', 'the archive, which is left untouched', resolvePath)
   .requiredOption('--camera-id <id>', 'the camera that receives the frames')
+  .option('--time-zone <zone>', "of the file names, where it is not the camera's", parseTimeZone)
   .action(async (directory, options) => {
     const { importImages } = await import('./commands/import-images.ts');
     await printResult(importImages(directory, options));

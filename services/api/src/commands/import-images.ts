@@ -60,14 +60,14 @@ async function waitForServerBacklog(context: ServerContext, cameraId: string): P
 
 export async function importImages(
   directory: string,
-  { cameraId }: { cameraId: string },
+  { cameraId, timeZone }: { cameraId: string; timeZone?: string },
 ): Promise<ImportResult> {
   const context = openIngestContext();
   try {
     const camera = findActiveCamera(context, cameraId);
     if (!camera) throw new Error(`No camera has the id "${cameraId}"`);
-    const archive = await scanArchive(directory, camera.timeZone);
-    printScanSummary(archive, camera.timeZone);
+    const archive = await scanArchive(directory, timeZone ?? camera.timeZone);
+    printScanSummary(archive, timeZone ?? camera.timeZone);
     const printProgress = createProgressPrinter('Imported');
     const result = await importArchive(context, camera, archive, async (doneCount, totalCount) => {
       printProgress(doneCount, totalCount);
