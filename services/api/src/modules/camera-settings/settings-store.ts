@@ -6,7 +6,6 @@ import {
   type SettingsReport,
   type SettingsRequest,
 } from '@nightdome/contracts';
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
 import { defineRowQueries } from '../../database/prepared-queries.ts';

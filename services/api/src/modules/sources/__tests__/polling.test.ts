@@ -21,6 +21,12 @@ function addCamera(fields) {
   return client.post('/cameras').send({ kind: 'typeB', name: 'Roof', ...VIENNA, ...fields });
 }
 
+async function addProcessedCamera(imageUrl) {
+  const { body } = await addCamera({ imageUrl }).expect(201);
+  await server.runPendingWork();
+  return (await client.get(`/cameras/${body.id}`)).body;
+}
+
 /** A source whose reply the test changes through the returned object. */
 async function startSource() {
   const source = {
@@ -52,7 +58,7 @@ async function startSource() {
 
 async function startPolledCamera() {
   const source = await startSource();
-  const { body: camera } = await addCamera({ imageUrl: source.url }).expect(201);
+  const camera = await addProcessedCamera(source.url);
   return {
     source,
     camera,
@@ -62,7 +68,7 @@ async function startPolledCamera() {
 }
 
 describe('adding a camera by its address', () => {
-  it('replies with the camera online and its first image', async () => {
+  it('makes the validating picture the first frame', async () => {
     const { source, camera } = await startPolledCamera();
     expect(camera).toMatchObject({ status: 'online', timeZone: 'Europe/Vienna', shared: false });
     const frame = await fetch(camera.latestImage.url);
@@ -114,7 +120,7 @@ describe('adding a camera by its address', () => {
     const pixels = Uint16Array.from({ length: 200 * 200 }, (_value, index) => 100 + (index % 97));
     const raw = { width: 200, height: 200, channels: 1 };
     source.publishImage(await sharp(pixels, { raw }).toColourspace('grey16').png().toBuffer());
-    const { body: camera } = await addCamera({ imageUrl: source.url }).expect(201);
+    const camera = await addProcessedCamera(source.url);
     const { channels } = await sharp(
       await (await fetch(camera.latestImage.url)).arrayBuffer(),
     ).stats();
@@ -222,6 +228,7 @@ describe('polling', () => {
     expect((await getCamera()).imageUrl).toBe(camera.imageUrl);
     newSource.status = 200;
     await client.patch(`/cameras/${camera.id}`).send({ imageUrl: newSource.url }).expect(200);
+    await server.runPendingWork();
     expect(await listImages()).toHaveLength(2);
   });
 });
