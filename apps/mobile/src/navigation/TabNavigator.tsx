@@ -18,7 +18,7 @@ export function TabNavigator(): ReactNode {
   const isDesktop = useIsDesktop();
   useEffect(() => {
     const timer = setTimeout(
-      () => Promise.allSettled([NightsScreen.preload(), EventsScreen.preload()]),
+      () => Promise.allSettled([NightsScreen.preloadComponent(), EventsScreen.preloadComponent()]),
       PRELOAD_DELAY_MS,
     );
     return () => clearTimeout(timer);

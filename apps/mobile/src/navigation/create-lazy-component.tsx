@@ -1,6 +1,8 @@
 import { startTransition, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
-export type LazyComponent<Props> = ((props: Props) => ReactNode) & { preload(): Promise<void> };
+export type LazyComponent<Props> = ((props: Props) => ReactNode) & {
+  preloadComponent(): Promise<void>;
+};
 
 interface LazyState<Props> {
   Component?: ComponentType<Props>;
@@ -18,7 +20,7 @@ export function createLazyComponent<Props extends object>(
 ): LazyComponent<Props> {
   let loadedComponent: ComponentType<Props> | undefined;
 
-  async function preload(): Promise<void> {
+  async function preloadComponent(): Promise<void> {
     loadedComponent ??= await importComponent();
   }
 
@@ -28,7 +30,7 @@ export function createLazyComponent<Props extends object>(
     );
     useEffect(() => {
       if (Component) return;
-      preload().then(
+      preloadComponent().then(
         () => startTransition(() => setState({ Component: loadedComponent })),
         (cause: unknown) => setState({ error: cause }),
       );
@@ -37,5 +39,5 @@ export function createLazyComponent<Props extends object>(
     return Component ? <Component {...props} /> : null;
   }
 
-  return Object.assign(Lazy, { preload });
+  return Object.assign(Lazy, { preloadComponent });
 }
