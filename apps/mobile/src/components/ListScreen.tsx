@@ -1,10 +1,9 @@
 import { spacing } from '@nightdome/design-tokens';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../hooks/useRefreshControl.tsx';
 import { hasErrorCode } from '../services/request-error.ts';
-import { Button } from './Button.tsx';
+import { LoadMoreButton } from './LoadMoreButton.tsx';
 import { QueryView, type QueryState } from './QueryView.tsx';
 import { ScreenFrame, type FrameProps } from './ScreenFrame.tsx';
 
@@ -37,7 +36,6 @@ export function ListScreen<Item>({
   columnCount = 1,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
-  const { t } = useTranslation();
   const refreshControl = useRefreshControl(query.refetch);
   const items = hasErrorCode(query.error, 'NOT_FOUND') ? [] : query.data?.items;
   const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.error;
@@ -71,16 +69,7 @@ export function ListScreen<Item>({
               <QueryView query={query}>{(data) => data.items.length === 0 && empty}</QueryView>
             </View>
           }
-          ListFooterComponent={
-            query.hasNextPage ? (
-              <Button
-                variant="quiet"
-                label={t('common.loadMore')}
-                isLoading={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            ) : null
-          }
+          ListFooterComponent={query.hasNextPage ? <LoadMoreButton query={query} /> : null}
         />
       )}
     </ScreenFrame>

@@ -7,9 +7,9 @@ import {
   FileFormatError,
   parseBoundedNumber,
   parseTextTable,
-  quoteValue,
   type TableRow,
 } from './text-table.ts';
+import { quoteValue } from '../quote-value.ts';
 
 const COLUMNS = {
   datetime: { names: ['datetime'] },

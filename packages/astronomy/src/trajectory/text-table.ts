@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
+import { quoteValue } from '../quote-value.ts';
 
 /** A hundred times the longest real record. */
 export const MAX_TABLE_TEXT_LENGTH = 4_000_000;
 const MAX_LINE_COUNT = 20_000;
-const MAX_QUOTED_VALUE_LENGTH = 40;
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** The content of an input file is invalid. The message names the line and the value. */
@@ -27,10 +27,6 @@ export interface TextTable<Column extends string> {
   /** The lines above the header. */
   preambleLines: string[];
   rows: TableRow<Column>[];
-}
-
-export function quoteValue(text: string): string {
-  return JSON.stringify(text.slice(0, MAX_QUOTED_VALUE_LENGTH));
 }
 
 /** Parses a number with a decimal point or comma. `label` locates it in an error message. */

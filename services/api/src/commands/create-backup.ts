@@ -1,10 +1,10 @@
-import { constants, existsSync } from 'node:fs';
+import { constants } from 'node:fs';
 import { copyFile, mkdir, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sum } from 'd3-array';
 import { parseStorageConfig } from '../config.ts';
-import { getDatabasePath } from '../database/open-database.ts';
+import { assertDatabaseExists, getDatabasePath } from '../database/open-database.ts';
 
 const COPIED_DIRECTORIES = ['media', 'state'];
 /** A night's intermediate files are updated in place, and its next build recreates them. */
@@ -48,9 +48,7 @@ async function copyMissingFiles(sourceDirectory: string, targetDirectory: string
  */
 export async function createBackup(directory: string): Promise<BackupResult> {
   const { dataDirectory } = parseStorageConfig(process.env);
-  if (!existsSync(getDatabasePath(dataDirectory))) {
-    throw new Error(`DATA_DIRECTORY ${dataDirectory} contains no Nightdome database`);
-  }
+  assertDatabaseExists(dataDirectory);
   if (`${directory}${path.sep}`.startsWith(`${dataDirectory}${path.sep}`)) {
     throw new Error(`The backup directory ${directory} must be outside DATA_DIRECTORY`);
   }

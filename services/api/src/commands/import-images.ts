@@ -1,11 +1,11 @@
 import { EventEmitter } from 'node:events';
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { systemClock } from '@nightdome/contracts';
 import { and, count, eq } from 'drizzle-orm';
 import { parseStorageConfig } from '../config.ts';
 import type { ServerContext } from '../context.ts';
-import { getDatabasePath, openDatabase } from '../database/open-database.ts';
+import { assertDatabaseExists, openDatabase } from '../database/open-database.ts';
 import { acquireRunnerLock } from '../jobs/runner-lock.ts';
 import { findActiveCamera } from '../modules/cameras/camera-queries.ts';
 import { images } from '../modules/images/tables.ts';
@@ -27,9 +27,7 @@ const BACKLOG_CHECK_INTERVAL_MS = 500;
 function openIngestContext(): ServerContext {
   const config = parseStorageConfig(process.env);
   const { dataDirectory } = config;
-  if (!existsSync(getDatabasePath(dataDirectory))) {
-    throw new Error(`DATA_DIRECTORY ${dataDirectory} contains no Nightdome database`);
-  }
+  assertDatabaseExists(dataDirectory);
   mkdirSync(getTemporaryDirectory(dataDirectory), { recursive: true });
   const database = openDatabase(dataDirectory);
   const context = {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
@@ -10,6 +11,12 @@ const BUSY_TIMEOUT_MS = 10_000;
 
 export function getDatabasePath(dataDirectory: string): string {
   return path.join(dataDirectory, 'nightdome.sqlite');
+}
+
+export function assertDatabaseExists(dataDirectory: string): void {
+  if (!existsSync(getDatabasePath(dataDirectory))) {
+    throw new Error(`DATA_DIRECTORY ${dataDirectory} contains no Nightdome database`);
+  }
 }
 
 export function openDatabase(dataDirectory: string): Database {

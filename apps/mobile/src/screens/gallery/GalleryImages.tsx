@@ -2,8 +2,8 @@ import type { Camera, Night } from '@nightdome/contracts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
-import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
+import { LoadMoreButton } from '../../components/LoadMoreButton.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
 import { useApiPages } from '../../hooks/useApiPages.ts';
 import { useElementSize } from '../../hooks/useElementSize.ts';
@@ -87,16 +87,7 @@ export function GalleryImages({
           refreshControl={refreshControl}
           onOpen={setOpenImageId}
           onNearEnd={loadNextPage}
-          ListFooterComponent={
-            query.hasNextPage ? (
-              <Button
-                variant="quiet"
-                label={t('common.loadMore')}
-                isLoading={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            ) : null
-          }
+          ListFooterComponent={query.hasNextPage ? <LoadMoreButton query={query} /> : null}
         />
       )}
       {openIndex >= 0 && (

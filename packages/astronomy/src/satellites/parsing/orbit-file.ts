@@ -1,11 +1,12 @@
 import { createElementSetSchema, type ElementSet } from './element-set.ts';
-import { OrbitFileError, parseCsvRecords, parseRecord, quoteValue } from './records.ts';
+import { OrbitFileError, parseCsvRecords, parseRecord } from './records.ts';
 import {
   isMagnitudeHeader,
   parseStandardMagnitudes,
   type StandardMagnitude,
 } from './standard-magnitudes.ts';
 import { isElementLine, parseTwoLineElements } from './two-line-elements.ts';
+import { quoteValue } from '../../quote-value.ts';
 
 /** Titles and comments may precede the header or the first element set. */
 const MAX_PREAMBLE_LINE_COUNT = 50;

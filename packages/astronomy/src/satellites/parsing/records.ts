@@ -1,17 +1,12 @@
 import Papa from 'papaparse';
 import { z } from 'zod';
+import { quoteValue } from '../../quote-value.ts';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-const MAX_QUOTED_LENGTH = 40;
 
 /** The content of an orbit data file is invalid. The message names the line or record. */
 export class OrbitFileError extends Error {
   override readonly name = 'OrbitFileError';
-}
-
-/** Quotes the start of `value` for an error message. */
-export function quoteValue(value: unknown): string {
-  return JSON.stringify(String(value).slice(0, MAX_QUOTED_LENGTH));
 }
 
 /**

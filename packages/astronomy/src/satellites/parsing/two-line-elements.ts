@@ -1,7 +1,8 @@
 import { DAY_MS, formatTimestamp } from '@nightdome/contracts';
 import { sum } from 'd3-array';
 import { createElementSetSchema, type ElementSet } from './element-set.ts';
-import { OrbitFileError, parseRecord, quoteValue } from './records.ts';
+import { OrbitFileError, parseRecord } from './records.ts';
+import { quoteValue } from '../../quote-value.ts';
 
 const LINE_LENGTH = 69;
 /** The first character of an Alpha-5 catalog number is worth its index times 10,000. */
