@@ -83,9 +83,12 @@ export const cameraChangesSchema = z
     name: nameSchema,
     ...siteSchema.shape,
     ...sharingSchema.shape,
-    /** An address is validated by one fetch, and the camera keeps its history. */
-    imageUrl: httpUrlSchema,
-    baseUrl: httpUrlSchema,
+    /**
+     * A new address is validated by one fetch, and the camera keeps its history. Null is accepted
+     * for an address that the camera does not have, so that a whole Camera can be sent back.
+     */
+    imageUrl: httpUrlSchema.nullable(),
+    baseUrl: httpUrlSchema.nullable(),
     certificateFingerprint: certificateFingerprintSchema,
     /** Replaces the key of a Type A camera, which cannot be read back. */
     apiKey: apiKeySchema,

@@ -20,22 +20,40 @@ function generateSlug(name: string): string {
   return [...words, generateId().slice(0, 8)].join('-');
 }
 
-export async function updateCamera(
-  context: ServerContext,
-  camera: CameraRow,
-  { apiKey, ...changes }: CameraChanges,
-): Promise<CameraRow> {
+function assertApplicableChanges(camera: CameraRow, changes: CameraChanges): void {
   if (
     (changes.imageUrl && camera.kind !== 'typeB') ||
-    ((changes.baseUrl || apiKey) && camera.kind !== 'typeA')
+    ((changes.baseUrl || changes.apiKey) && camera.kind !== 'typeA')
   ) {
     throw new ApiError(
       'CAMERA_KIND_UNSUPPORTED',
       `imageUrl applies to typeB, and baseUrl and apiKey to typeA; this camera's kind is ${camera.kind}`,
     );
   }
-  const namesAddress = ADDRESS_FIELDS.some((key) => changes[key]);
-  const firstImage = namesAddress && (await validateSource(context, { ...camera, ...changes }));
+  const removedField = ADDRESS_FIELDS.find((key) => changes[key] === null && camera[key] !== null);
+  if (removedField)
+    throw new ApiError('VALIDATION_FAILED', `${removedField} can be replaced but not set to null`);
+}
+
+/**
+ * An unchanged address among other fields is not fetched, so that those can be changed while the
+ * camera is unreachable. Sent alone, it is fetched again, which reveals a renewed certificate.
+ */
+function requiresValidation(camera: CameraRow, changes: CameraChanges): boolean {
+  const fields = ADDRESS_FIELDS.filter((key) => changes[key]);
+  const isAddressOnly = fields.length === Object.keys(changes).length;
+  return fields.some((key) => isAddressOnly || changes[key] !== camera[key]);
+}
+
+export async function updateCamera(
+  context: ServerContext,
+  camera: CameraRow,
+  { apiKey, ...changes }: CameraChanges,
+): Promise<CameraRow> {
+  assertApplicableChanges(camera, { ...changes, apiKey });
+  const firstImage =
+    requiresValidation(camera, changes) &&
+    (await validateSource(context, { ...camera, ...changes }));
 
   const updatedCamera = runTransaction(context.database, () => {
     const previous = getActiveCamera(context, camera.id);
