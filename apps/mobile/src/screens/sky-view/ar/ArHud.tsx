@@ -10,7 +10,7 @@ import type { SkyObject } from '../../../components/sky/sky-scene.ts';
 import { Text } from '../../../components/Text.tsx';
 import { formatAzimuth, formatDegrees } from '../../../format/quantities.ts';
 import { createStyles } from '../../../theme/create-styles.ts';
-import { ObjectRow } from '../ObjectRow.tsx';
+import { SelectionPanel } from '../SelectionPanel.tsx';
 import { MediaButton } from './MediaButton.tsx';
 
 export interface ArHudProps {
@@ -77,19 +77,16 @@ export function ArHud({
         />
       )}
       <View style={styles.panel}>
-        <View role="group" aria-label={t('skyView.selection')}>
-          {selected ? (
-            <ObjectRow
-              camera={camera}
-              object={selected}
-              onPress={selected.kind === 'meteor' ? onOpenEvent : undefined}
-            />
-          ) : (
+        <SelectionPanel
+          camera={camera}
+          selected={selected}
+          onOpenEvent={onOpenEvent}
+          hint={
             <HintRow
               hint={!direction ? 'findNorth' : direction.altitudeDeg < 0 ? 'raise' : 'aim'}
             />
-          )}
-        </View>
+          }
+        />
         {children}
       </View>
     </View>

@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text.tsx';
 import { useIsDesktop } from '../../../hooks/useIsDesktop.ts';
 import { useNowMs } from '../../../hooks/useNowMs.ts';
 import { ObjectLists } from '../ObjectLists.tsx';
-import { ObjectRow } from '../ObjectRow.tsx';
+import { SelectionPanel } from '../SelectionPanel.tsx';
 import { SKY_VIEW_LAYERS, useSkyScene, useSkyViewLayers } from '../useSkyScene.ts';
 import { SkyChart } from './SkyChart.tsx';
 
@@ -69,22 +69,19 @@ export function ChartView({
               accessory={accessory}
             />
           </View>
-          <View role="group" aria-label={t('skyView.selection')}>
-            {selected ? (
-              <ObjectRow
-                camera={camera}
-                object={selected}
-                onPress={selected.kind === 'meteor' ? onOpenEvent : undefined}
-              />
-            ) : (
+          <SelectionPanel
+            camera={camera}
+            selected={selected}
+            onOpenEvent={onOpenEvent}
+            hint={
               <Row
                 icon="gesture-tap"
                 tone="neutral"
                 title={t('skyView.hintTitle')}
                 caption={t('skyView.hintMessage')}
               />
-            )}
-          </View>
+            }
+          />
         </Card>
         <LayerChips layers={SKY_VIEW_LAYERS} enabledLayers={layers} onChange={setLayers} />
         {areOverflightsUnavailable && (
