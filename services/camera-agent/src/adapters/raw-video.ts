@@ -4,6 +4,8 @@ import { execa } from 'execa';
 import { CaptureError } from '../hardware.ts';
 
 const MAX_STDERR_LENGTH = 2000;
+/** Some cameras take their password in the path or the query, so all of a URL is redacted. */
+const URL_PATTERN = /:\/\/\S+/g;
 const FAILURE_PATTERNS: [CaptureFailure, RegExp][] = [
   ['cameraNotFound', /no cameras available|No such file|No such device|Connection refused/i],
   ['cameraBusy', /failed to acquire camera|resource busy/i],
@@ -18,7 +20,7 @@ function createCaptureError(program: string, stderr: string, errorCode?: string)
   if (errorCode === 'ENOENT')
     return new CaptureError('programMissing', `${program} is not in PATH`);
   const [failure] = FAILURE_PATTERNS.find(([, pattern]) => pattern.test(stderr)) ?? [];
-  const redactedStderr = stderr.trim().replace(/\/\/\S+@/g, '//***@');
+  const redactedStderr = stderr.trim().replace(URL_PATTERN, '://***');
   return new CaptureError(failure ?? 'streamFailed', `${program} exited: ${redactedStderr}`);
 }
 
@@ -31,10 +33,11 @@ export async function* readRawVideo(
   programArguments: string[],
   { width, height }: FrameSize,
   signal: AbortSignal,
+  stdinText = '',
 ): AsyncGenerator<YuvImage> {
   // rpicam-vid handles other signals only at the next frame, which may be a minute away.
   const subprocess = execa(program, programArguments, {
-    stdin: 'ignore',
+    input: stdinText,
     buffer: false,
     reject: false,
     cancelSignal: signal,

@@ -8,6 +8,7 @@ import { StackBuilder } from '../../capture/stack-builder.ts';
 import { createFfmpegSource } from '../ffmpeg-source.ts';
 import { readRawVideo } from '../raw-video.ts';
 import { createRpicamSource } from '../rpicam-source.ts';
+import { startRtspServer } from './rtsp-server.ts';
 
 const NOW_MS = Date.parse('2026-01-17T23:00:00Z');
 const EXPOSURE = { exposureMs: 10_000, gain: 32 };
@@ -109,14 +110,36 @@ describe('ffmpeg source', () => {
     ]);
   });
 
-  it('keeps the password of a stream address out of its errors', async () => {
-    const input = 'rtsp://admin:p@ssword@camera.invalid/main';
-    installStubProgram('ffmpeg', `echo '${input}: Connection refused' >&2; exit 1`);
-    await expect(
-      readFirstSubframe(createFfmpegSource({ ...options, input })),
-    ).rejects.toMatchObject({
-      failure: 'cameraNotFound',
-      message: 'ffmpeg exited: rtsp://***@camera.invalid/main: Connection refused',
-    });
+  it('reads an RTSP camera without its password on the command line', async () => {
+    const directory = installStubProgram(
+      'ffmpeg',
+      'printf "%s " "$@" > "$STUB_DIRECTORY/arguments"; PATH=${PATH#*:}; exec ffmpeg "$@"',
+    );
+    const credentials = String.raw`admin:it's@se\cret`;
+    const { host, requests } = await startRtspServer(credentials);
+    const stream = createFfmpegSource({
+      ...options,
+      input: `rtsp://${credentials}@${host}/main`,
+      extraArguments: ['-user_agent', 'TestAgent', '-threads', '1'],
+    }).streamSubframes(EXPOSURE, new AbortController().signal);
+
+    const { image } = (await stream.next()).value;
+    await stream.return();
+
+    expect(image.samples[32 * 64 + 32]).toBe(255);
+    expect(requests[0]).toContain('User-Agent: TestAgent');
+    const commandLine = readFileSync(path.join(directory, 'arguments'), 'utf8');
+    expect(commandLine).toContain('-threads 1 -i');
+    expect(commandLine).not.toMatch(/admin|cret/);
+  });
+
+  it('keeps the passwords of a stream address out of its errors', async () => {
+    const { host } = await startRtspServer('admin:other');
+    const input = `rtsp://admin:secret@${host}/user=admin&password=secret`;
+    const { message } = await readFirstSubframe(createFfmpegSource({ ...options, input })).catch(
+      (error) => error,
+    );
+    expect(message).toMatch(/401 Unauthorized.*rtsp:\/\/\*\*\*/s);
+    expect(message).not.toContain('secret');
   });
 });
