@@ -1,148 +1,204 @@
-/** Weighted sum of `rowCount` consecutive rows. The u16 `weights` sum to 256. */
-export function blendRows(
-  source: usize,
-  rowBytes: usize,
-  rowCount: usize,
-  weights: usize,
-  output: usize,
-): void {
-  const rounding = i16x8.splat(128);
-  for (let offset: usize = 0; offset < rowBytes; offset += 32) {
-    let sum0 = rounding;
-    let sum1 = rounding;
-    let sum2 = rounding;
-    let sum3 = rounding;
-    for (let row: usize = 0; row < rowCount; row++) {
-      const weight = v128.load16_splat(weights + row * 2);
-      const address = source + row * rowBytes + offset;
-      sum0 = i16x8.add(sum0, i16x8.mul(v128.load8x8_u(address), weight));
-      sum1 = i16x8.add(sum1, i16x8.mul(v128.load8x8_u(address, 8), weight));
-      sum2 = i16x8.add(sum2, i16x8.mul(v128.load8x8_u(address, 16), weight));
-      sum3 = i16x8.add(sum3, i16x8.mul(v128.load8x8_u(address, 24), weight));
-    }
-    const address = output + offset;
-    v128.store(address, i8x16.narrow_i16x8_u(i16x8.shr_u(sum0, 8), i16x8.shr_u(sum1, 8)));
-    v128.store(address, i8x16.narrow_i16x8_u(i16x8.shr_u(sum2, 8), i16x8.shr_u(sum3, 8)), 16);
-  }
+// A strip is 16 rows. Transposed, each of its samples is one vector, so that columns are blended
+// like rows and the channels are separate. A filter entry is the i32 values: index of the first
+// source line, tap count, and one weight for each tap. The weights sum to 256.
+
+/** Weighted sum of consecutive rows from `source` on, by the filter `entry`. */
+export function blendRows(source: usize, rowBytes: usize, entry: usize, output: usize): void {
+  const origin = source - load<usize>(entry) * rowBytes;
+  blendLines(origin, rowBytes, 16, 48, entry, 0, output, 48, output + rowBytes);
 }
 
-/**
- * Resamples one grey or RGB row. Output pixel `x` sums `groupCount` groups of four source pixels
- * from `starts[x]` on, with i16 `weights` in which 4096 is unity. Each result is stored as four
- * bytes (R, G, B, 0), `outputStride` bytes after the previous one.
- */
-export function resampleRow(
+/** Resamples a transposed grey or RGB strip to `outputWidth` columns, one for each filter entry. */
+export function blendColumns(
   source: usize,
   channelCount: usize,
-  starts: usize,
-  weights: usize,
-  groupCount: usize,
-  outputWidth: usize,
-  outputStride: usize,
+  filter: usize,
+  entryBytes: usize,
   output: usize,
+  outputWidth: usize,
+  outputChannelCount: usize,
 ): void {
-  // A mask widens two pixels to the i16 lanes R0 R1 G0 G1 B0 B1 0 0.
-  const firstPairMask =
-    channelCount === 1
-      ? i8x16(0, 64, 1, 64, 0, 64, 1, 64, 0, 64, 1, 64, 64, 64, 64, 64)
-      : i8x16(0, 64, 3, 64, 1, 64, 4, 64, 2, 64, 5, 64, 64, 64, 64, 64);
-  const secondPairMask = i8x16.add(firstPairMask, i8x16.splat(i8(channelCount * 2)));
-  const rounding = i32x4.splat(2048);
-  const weightBytes = groupCount * 8;
-  // Two pixels at a time share the loop's overhead and the final narrowing.
-  for (const end = starts + outputWidth * 4; starts < end; starts += 8) {
-    const left = source + usize(load<i32>(starts)) * channelCount;
-    const right = source + usize(load<i32>(min(starts + 4, end - 4))) * channelCount;
-    let leftSum = sumGroup(left, weights, firstPairMask, secondPairMask);
-    let rightSum = sumGroup(right, weights + weightBytes, firstPairMask, secondPairMask);
-    for (let group: usize = 1; group < groupCount; group++) {
-      const offset = group * channelCount * 4;
-      const groupWeights = weights + group * 8;
-      leftSum = i32x4.add(
-        leftSum,
-        sumGroup(left + offset, groupWeights, firstPairMask, secondPairMask),
-      );
-      rightSum = i32x4.add(
-        rightSum,
-        sumGroup(right + offset, groupWeights + weightBytes, firstPairMask, secondPairMask),
-      );
-    }
-    const pair = narrowToBytes(
-      i32x4.shr_s(i32x4.add(leftSum, rounding), 12),
-      i32x4.shr_s(i32x4.add(rightSum, rounding), 12),
-    );
-    v128.store32_lane(output, pair, 0);
-    v128.store32_lane(output + outputStride, pair, 1);
-    output += 2 * outputStride;
-    weights += 2 * weightBytes;
-  }
-}
-
-function sumGroup(address: usize, weights: usize, firstPairMask: v128, secondPairMask: v128): v128 {
-  const pixels = v128.load(address);
-  return i32x4.add(
-    i32x4.dot_i16x8_s(i8x16.swizzle(pixels, firstPairMask), v128.load32_splat(weights)),
-    i32x4.dot_i16x8_s(i8x16.swizzle(pixels, secondPairMask), v128.load32_splat(weights, 4)),
+  const channelStep: usize = channelCount === 1 ? 0 : 16;
+  const outputStep = outputChannelCount * 16;
+  const end = output + outputWidth * outputStep;
+  blendLines(
+    source,
+    channelCount * 16,
+    channelStep,
+    0,
+    filter,
+    entryBytes,
+    output,
+    outputStep,
+    end,
   );
 }
 
-/** Converts two rows of at least 8 four-byte pixels to limited-range BT.709 with 4:2:0 chroma. */
-export function convertRowPairToYuv(
-  upperRow: usize,
-  lowerRow: usize,
-  width: usize,
-  luma: usize,
-  blueChroma: usize,
-  redChroma: usize,
+/**
+ * Each iteration blends three vectors, `vectorStep` bytes apart in each source line, into three
+ * consecutive ones. It then advances `origin` (line 0), `entry` and `output` by their steps.
+ */
+function blendLines(
+  origin: usize,
+  lineBytes: usize,
+  vectorStep: usize,
+  originStep: usize,
+  entry: usize,
+  entryStep: usize,
+  output: usize,
+  outputStep: usize,
+  outputEnd: usize,
 ): void {
-  // Coefficients are scaled by 2^14, and paired as the lanes (R, B) and (G, 0).
-  const lumaRedBlue = pairCoefficients(2992, 1016);
-  const lumaGreen = pairCoefficients(10063, 0);
-  const lumaOffset = i32x4.splat((16 << 14) + (1 << 13));
-  const chromaOffset = i32x4.splat((128 << 14) + (1 << 13));
-  for (let start: usize = 0; start < width; start += 8) {
-    const x = min(start, width - 8);
-    const upperLeft = v128.load(upperRow + x * 4);
-    const upperRight = v128.load(upperRow + x * 4, 16);
-    const lowerLeft = v128.load(lowerRow + x * 4);
-    const lowerRight = v128.load(lowerRow + x * 4, 16);
-    const upperLuma = narrowToBytes(
-      mixChannels(upperLeft, lumaRedBlue, lumaGreen, lumaOffset),
-      mixChannels(upperRight, lumaRedBlue, lumaGreen, lumaOffset),
-    );
-    const lowerLuma = narrowToBytes(
-      mixChannels(lowerLeft, lumaRedBlue, lumaGreen, lumaOffset),
-      mixChannels(lowerRight, lumaRedBlue, lumaGreen, lumaOffset),
-    );
-    v128.store64_lane(luma + x, upperLuma, 0);
-    v128.store64_lane(luma + width + x, lowerLuma, 0);
-
-    const left = i8x16.avgr_u(upperLeft, lowerLeft);
-    const right = i8x16.avgr_u(upperRight, lowerRight);
-    const mean = i8x16.avgr_u(
-      i32x4.shuffle(left, right, 0, 2, 4, 6),
-      i32x4.shuffle(left, right, 1, 3, 5, 7),
-    );
-    const chroma = narrowToBytes(
-      mixChannels(mean, pairCoefficients(-1649, 7196), pairCoefficients(-5547, 0), chromaOffset),
-      mixChannels(mean, pairCoefficients(7196, -660), pairCoefficients(-6536, 0), chromaOffset),
-    );
-    v128.store32_lane(blueChroma + (x >> 1), chroma, 0);
-    v128.store32_lane(redChroma + (x >> 1), chroma, 1);
+  for (; output < outputEnd; origin += originStep, entry += entryStep, output += outputStep) {
+    const tapCount = load<usize>(entry, 4);
+    const first = origin + load<usize>(entry) * lineBytes;
+    const second = first + vectorStep;
+    const third = second + vectorStep;
+    // One or two equal weights, as at full and half size, need no multiplication.
+    if (tapCount <= 2 && tapCount * load<usize>(entry, 8) === 256) {
+      const last = (tapCount - 1) * lineBytes;
+      v128.store(output, i8x16.avgr_u(v128.load(first), v128.load(first + last)));
+      v128.store(output, i8x16.avgr_u(v128.load(second), v128.load(second + last)), 16);
+      v128.store(output, i8x16.avgr_u(v128.load(third), v128.load(third + last)), 32);
+      continue;
+    }
+    let sum0 = i16x8.splat(128);
+    let sum1 = sum0;
+    let sum2 = sum0;
+    let sum3 = sum0;
+    let sum4 = sum0;
+    let sum5 = sum0;
+    for (let tap: usize = 0; tap < tapCount; tap++) {
+      const weight = v128.load16_splat(entry + tap * 4, 8);
+      const line = tap * lineBytes;
+      sum0 = i16x8.add(sum0, i16x8.mul(v128.load8x8_u(first + line), weight));
+      sum1 = i16x8.add(sum1, i16x8.mul(v128.load8x8_u(first + line, 8), weight));
+      sum2 = i16x8.add(sum2, i16x8.mul(v128.load8x8_u(second + line), weight));
+      sum3 = i16x8.add(sum3, i16x8.mul(v128.load8x8_u(second + line, 8), weight));
+      sum4 = i16x8.add(sum4, i16x8.mul(v128.load8x8_u(third + line), weight));
+      sum5 = i16x8.add(sum5, i16x8.mul(v128.load8x8_u(third + line, 8), weight));
+    }
+    v128.store(output, packHighBytes(sum0, sum1));
+    v128.store(output, packHighBytes(sum2, sum3), 16);
+    v128.store(output, packHighBytes(sum4, sum5), 32);
   }
 }
 
-function pairCoefficients(low: i32, high: i32): v128 {
-  return i32x4.splat((low & 0xffff) | (high << 16));
+function packHighBytes(first: v128, second: v128): v128 {
+  return i8x16.narrow_i16x8_u(i16x8.shr_u(first, 8), i16x8.shr_u(second, 8));
 }
 
-function mixChannels(pixels: v128, redBlue: v128, green: v128, offset: v128): v128 {
-  const redBlueSum = i32x4.dot_i16x8_s(v128.and(pixels, i16x8.splat(255)), redBlue);
-  const greenSum = i32x4.dot_i16x8_s(i16x8.shr_u(pixels, 8), green);
-  return i32x4.shr_s(i32x4.add(i32x4.add(redBlueSum, greenSum), offset), 14);
+/** `block` is 256 bytes of working space. */
+export function transposeRows(rows: usize, rowBytes: usize, columns: usize, block: usize): void {
+  for (let offset: usize = 0; offset < rowBytes; offset += 16) {
+    interleaveBlock(rows + offset, rowBytes, block, 16);
+    interleaveBlock(block, 16, columns + 16 * offset, 16);
+  }
 }
 
-function narrowToBytes(first: v128, second: v128): v128 {
-  const words = i16x8.narrow_i32x4_s(first, second);
-  return i8x16.narrow_i16x8_u(words, words);
+/** The inverse of `transposeRows`. It goes leftwards, to overwrite what overruns a row's end. */
+export function transposeColumns(columns: usize, rowBytes: usize, rows: usize, block: usize): void {
+  for (let offset = isize(rowBytes - 1) & ~15; offset >= 0; offset -= 16) {
+    interleaveBlock(columns + 16 * offset, 16, block, 16);
+    interleaveBlock(block, 16, rows + offset, rowBytes);
+  }
+}
+
+/** Interleaves the four quarters of a block of 16×16 bytes. Twice in a row, that transposes it. */
+function interleaveBlock(
+  source: usize,
+  sourceStride: usize,
+  output: usize,
+  outputStride: usize,
+): void {
+  for (let index = 0; index < 4; index++) {
+    const first = v128.load(source);
+    const second = v128.load(source + 4 * sourceStride);
+    const third = v128.load(source + 8 * sourceStride);
+    const fourth = v128.load(source + 12 * sourceStride);
+    const evenLow = interleaveLow(first, third);
+    const oddLow = interleaveLow(second, fourth);
+    const evenHigh = interleaveHigh(first, third);
+    const oddHigh = interleaveHigh(second, fourth);
+    v128.store(output, interleaveLow(evenLow, oddLow));
+    v128.store(output + outputStride, interleaveHigh(evenLow, oddLow));
+    v128.store(output + 2 * outputStride, interleaveLow(evenHigh, oddHigh));
+    v128.store(output + 3 * outputStride, interleaveHigh(evenHigh, oddHigh));
+    source += sourceStride;
+    output += 4 * outputStride;
+  }
+}
+
+function interleaveLow(even: v128, odd: v128): v128 {
+  return i8x16.shuffle(even, odd, 0, 16, 1, 17, 2, 18, 3, 19, 4, 20, 5, 21, 6, 22, 7, 23);
+}
+
+function interleaveHigh(even: v128, odd: v128): v128 {
+  return i8x16.shuffle(even, odd, 8, 24, 9, 25, 10, 26, 11, 27, 12, 28, 13, 29, 14, 30, 15, 31);
+}
+
+/**
+ * Converts a transposed RGB strip of even `width` to limited-range YUV 4:2:0. Samples are clipped
+ * at `maxSample`. `matrix` holds the i16 factors of R, G and B for Y, Cb and Cr, scaled by 256.
+ * Each vector of `chroma` holds 8 rows of Cb and then 8 of Cr.
+ */
+export function convertColumnsToYuv(
+  source: usize,
+  width: usize,
+  maxSample: i8,
+  matrix: usize,
+  luma: usize,
+  chroma: usize,
+): void {
+  const limit = i8x16.splat(maxSample);
+  for (const end = luma + width * 16; luma < end; source += 96, luma += 32, chroma += 16) {
+    const leftRed = i8x16.min_u(v128.load(source), limit);
+    const leftGreen = i8x16.min_u(v128.load(source, 16), limit);
+    const leftBlue = i8x16.min_u(v128.load(source, 32), limit);
+    v128.store(luma, getLuma(leftRed, leftGreen, leftBlue, matrix));
+    const rightRed = i8x16.min_u(v128.load(source, 48), limit);
+    const rightGreen = i8x16.min_u(v128.load(source, 64), limit);
+    const rightBlue = i8x16.min_u(v128.load(source, 80), limit);
+    v128.store(luma, getLuma(rightRed, rightGreen, rightBlue, matrix), 16);
+
+    const red = getBlockMeans(leftRed, rightRed);
+    const green = getBlockMeans(leftGreen, rightGreen);
+    const blue = getBlockMeans(leftBlue, rightBlue);
+    const offset = i16x8.splat(i16(128 * 256 + 128));
+    const blueChroma = i16x8.add(mixChannels(red, green, blue, matrix + 6), offset);
+    const redChroma = i16x8.add(mixChannels(red, green, blue, matrix + 12), offset);
+    v128.store(chroma, packHighBytes(blueChroma, redChroma));
+  }
+}
+
+function getLuma(red: v128, green: v128, blue: v128, factors: usize): v128 {
+  const odd = mixChannels(
+    i16x8.shr_u(red, 8),
+    i16x8.shr_u(green, 8),
+    i16x8.shr_u(blue, 8),
+    factors,
+  );
+  // Modulo 2^16, whole lanes give the even bytes' sum plus 256 times that of the odd ones.
+  const even = i16x8.sub(mixChannels(red, green, blue, factors), i16x8.shl(odd, 8));
+  const offset = i16x8.splat(16 * 256 + 128);
+  const luma = v128.or(
+    i16x8.shr_u(i16x8.add(even, offset), 8),
+    i16x8.shl(i16x8.shr_u(i16x8.add(odd, offset), 8), 8),
+  );
+  return i8x16.min_u(luma, i8x16.splat(i8(235)));
+}
+
+function getBlockMeans(left: v128, right: v128): v128 {
+  const sums = i16x8.add(i16x8.extadd_pairwise_i8x16_u(left), i16x8.extadd_pairwise_i8x16_u(right));
+  return i16x8.avgr_u(i16x8.shr_u(sums, 1), i16x8.splat(0));
+}
+
+function mixChannels(red: v128, green: v128, blue: v128, factors: usize): v128 {
+  return i16x8.add(
+    i16x8.add(
+      i16x8.mul(red, v128.load16_splat(factors)),
+      i16x8.mul(green, v128.load16_splat(factors, 2)),
+    ),
+    i16x8.mul(blue, v128.load16_splat(factors, 4)),
+  );
 }

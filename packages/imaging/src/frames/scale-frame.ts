@@ -5,111 +5,122 @@ import type { Frame } from './frame.ts';
 export type FrameSize = Pick<Frame, 'width' | 'height'>;
 export type FrameFormat = Omit<Frame, 'pixels'>;
 
-type KernelFunction = (...offsetsAndCounts: number[]) => void;
+type KernelFunctionName =
+  'blendRows' | 'blendColumns' | 'transposeRows' | 'transposeColumns' | 'convertColumnsToYuv';
 
 const kernel =
-  instantiateKernel<Record<'blendRows' | 'resampleRow' | 'convertRowPairToYuv', KernelFunction>>(
+  instantiateKernel<Record<KernelFunctionName, (...offsetsAndCounts: number[]) => void>>(
     WASM_BASE64,
   );
 
-/** Fixed-point unity of the kernel's vertical and horizontal weights. */
-const ROW_WEIGHT_SUM = 256;
-const COLUMN_WEIGHT_SUM = 4096;
-const TAP_GROUP_SIZE = 4;
-const RGBX_BYTES = 4;
+/** Fixed-point unity of the kernel's weights. */
+const WEIGHT_SUM = 256;
+/** Limited-range BT.709: the factors of R, G and B for Y, Cb and Cr. */
+const YUV_MATRIX = [
+  [0.1826, 0.6142, 0.062],
+  [-0.1006, -0.3386, 0.4392],
+  [0.4392, -0.3989, -0.0403],
+];
+/** One row for each byte of a vector. */
+const STRIP_ROW_COUNT = 16;
 
-interface AreaFilter {
-  /** Index of the first source pixel of each output pixel. */
-  starts: Int32Array;
-  /** Number of source pixels that each output pixel overlaps. */
-  tapCounts: Int32Array;
-  /** `stride` weights for each output pixel. */
-  weights: Int16Array;
-  stride: number;
-}
-
-/** Weights each source pixel by its overlap with an output pixel that is `scale` pixels wide. */
-function createAreaFilter(
-  sourceLength: number,
-  outputLength: number,
-  scale: number,
-  weightSum: number,
-): AreaFilter {
-  const stride = Math.ceil((scale + 1) / TAP_GROUP_SIZE) * TAP_GROUP_SIZE;
+/**
+ * One entry of equal length for each output pixel, which is `scale` pixels wide: the index of its
+ * first source pixel, the number that it overlaps, and their weights by overlap.
+ */
+function createAreaFilter(sourceLength: number, outputLength: number, scale: number): Int32Array {
+  const entryLength = 2 + Math.ceil(scale + 1);
   const margin = Math.max(0, (sourceLength - outputLength * scale) / 2);
-  const starts = new Int32Array(outputLength);
-  const tapCounts = new Int32Array(outputLength);
-  const weights = new Int16Array(outputLength * stride);
+  const filter = new Int32Array(outputLength * entryLength);
   for (let index = 0; index < outputLength; index++) {
     const edge = margin + index * scale;
-    starts[index] = Math.floor(edge);
+    const start = Math.floor(edge);
     let tap = 0;
     // Rounding the cumulative weight keeps the sum exact.
-    for (let assignedWeight = 0; assignedWeight < weightSum; tap++) {
-      const coverage = Math.min(1, (starts[index] + tap + 1 - edge) / scale);
-      const weight = Math.round(coverage * weightSum) - assignedWeight;
-      weights[index * stride + tap] = weight;
+    for (let assignedWeight = 0; assignedWeight < WEIGHT_SUM; tap++) {
+      const coverage = Math.min(1, (start + tap + 1 - edge) / scale);
+      const weight = Math.round(coverage * WEIGHT_SUM) - assignedWeight;
+      filter[index * entryLength + 2 + tap] = weight;
       assignedWeight += weight;
     }
-    tapCounts[index] = tap;
+    filter[index * entryLength] = start;
+    filter[index * entryLength + 1] = tap;
   }
-  return { starts, tapCounts, weights, stride };
+  return filter;
 }
 
-interface RowResampler {
-  outputs: Uint8Array[];
-  /** Writes output row `y` to scratch memory at `byteOffset`, with `pixelBytes` per pixel. */
-  writeRow(y: number, byteOffset: number, pixelBytes: number): void;
+/** All arrays lie in scratch memory, and each method's result lasts until its next call. */
+interface StripResampler {
+  extraRegions: Uint8Array[];
+  /** The output rows from `top` on, transposed. */
+  resampleStrip(top: number): Uint8Array;
+  /** The rows, of `rowBytes` each, of the transposed strip `columns`. */
+  restoreRows(columns: Uint8Array, rowBytes: number): Uint8Array;
 }
 
 /** Copies only the source rows of one output row at a time, so that they stay in the CPU cache. */
-function createRowResampler(
+function createStripResampler(
   { width, height, channelCount, pixels }: Frame,
-  size: FrameSize,
-  gain: number,
-  outputByteCounts: number[],
-): RowResampler {
-  const scale = Math.min(width / size.width, height / size.height);
-  const rows = createAreaFilter(height, size.height, scale, ROW_WEIGHT_SUM);
-  const columns = createAreaFilter(width, size.width, scale, Math.round(COLUMN_WEIGHT_SUM * gain));
+  format: FrameFormat,
+  ...extraByteCounts: number[]
+): StripResampler {
+  const scale = Math.min(width / format.width, height / format.height);
+  const rowFilter = createAreaFilter(height, format.height, scale);
+  const columnFilter = createAreaFilter(width, format.width, scale);
+  const entryLength = rowFilter.length / format.height;
+  const entryBytes = entryLength * rowFilter.BYTES_PER_ELEMENT;
   const rowBytes = width * channelCount;
-  const [sourceRows, blendedRow, rowWeights, columnStarts, columnWeights, ...outputs] =
+  const outputRowBytes = format.width * format.channelCount;
+  const [rowEntries, columnEntries, source, block, rows, columns, output, ...extraRegions] =
     reserveScratch(
-      rowBytes * rows.stride,
-      rowBytes,
-      rows.weights.byteLength,
-      columns.starts.byteLength,
-      columns.weights.byteLength,
-      ...outputByteCounts,
+      rowFilter.byteLength,
+      columnFilter.byteLength,
+      rowBytes * entryLength,
+      STRIP_ROW_COUNT ** 2,
+      STRIP_ROW_COUNT * Math.max(rowBytes, outputRowBytes),
+      STRIP_ROW_COUNT * rowBytes,
+      STRIP_ROW_COUNT * outputRowBytes,
+      ...extraByteCounts,
     );
-  rowWeights.set(new Uint8Array(rows.weights.buffer));
-  columnStarts.set(new Uint8Array(columns.starts.buffer));
-  columnWeights.set(new Uint8Array(columns.weights.buffer));
+  rowEntries.set(new Uint8Array(rowFilter.buffer));
+  columnEntries.set(new Uint8Array(columnFilter.buffer));
 
   return {
-    outputs,
-    writeRow(y, byteOffset, pixelBytes) {
-      const sourceOffset = rows.starts[y] * rowBytes;
-      sourceRows.set(pixels.subarray(sourceOffset, sourceOffset + rows.tapCounts[y] * rowBytes));
-      kernel.blendRows(
-        sourceRows.byteOffset,
-        rowBytes,
-        rows.tapCounts[y],
-        rowWeights.byteOffset + y * rows.stride * Int16Array.BYTES_PER_ELEMENT,
-        blendedRow.byteOffset,
-      );
-      kernel.resampleRow(
-        blendedRow.byteOffset,
+    extraRegions,
+    resampleStrip(top) {
+      for (let y = top; y < Math.min(format.height, top + STRIP_ROW_COUNT); y++) {
+        const start = rowFilter[y * entryLength] * rowBytes;
+        source.set(pixels.subarray(start, start + rowFilter[y * entryLength + 1] * rowBytes));
+        const entry = rowEntries.byteOffset + y * entryBytes;
+        kernel.blendRows(
+          source.byteOffset,
+          rowBytes,
+          entry,
+          rows.byteOffset + (y - top) * rowBytes,
+        );
+      }
+      kernel.transposeRows(rows.byteOffset, rowBytes, columns.byteOffset, block.byteOffset);
+      kernel.blendColumns(
+        columns.byteOffset,
         channelCount,
-        columnStarts.byteOffset,
-        columnWeights.byteOffset,
-        columns.stride / TAP_GROUP_SIZE,
-        size.width,
-        pixelBytes,
-        byteOffset,
+        columnEntries.byteOffset,
+        entryBytes,
+        output.byteOffset,
+        format.width,
+        format.channelCount,
       );
+      return output;
+    },
+    restoreRows({ byteOffset }, restoredRowBytes) {
+      kernel.transposeColumns(byteOffset, restoredRowBytes, rows.byteOffset, block.byteOffset);
+      return rows.subarray(0, STRIP_ROW_COUNT * restoredRowBytes);
     },
   };
+}
+
+/** Copies `bytes` to `offset`, without those that lie past the end of `target`. */
+function copyClipped(bytes: Uint8Array, target: Uint8Array, offset: number): void {
+  target.set(bytes.subarray(0, target.length - offset), offset);
 }
 
 /** The largest size with the aspect ratio of `size` that exceeds neither `size` nor `bounds`. */
@@ -122,45 +133,74 @@ export function fitFrameSize(size: FrameSize, bounds: FrameSize): FrameSize {
 }
 
 /** Resamples the 8-bit `displayFrame` by area, cropped about its centre to the new aspect ratio. */
-export function scaleFrame(displayFrame: Frame, format: FrameFormat): Frame {
-  const { width, height, channelCount } = format;
-  const pixels = new Uint8Array(width * height * channelCount);
-  const resampler = createRowResampler(displayFrame, format, 1, [width * channelCount]);
-  const [row] = resampler.outputs;
-  for (let y = 0; y < height; y++) {
-    resampler.writeRow(y, row.byteOffset, channelCount);
-    pixels.set(row, y * row.length);
+export function scaleFrame(
+  displayFrame: Frame,
+  { width, height, channelCount }: FrameFormat,
+): Frame {
+  const rowBytes = width * channelCount;
+  const pixels = new Uint8Array(height * rowBytes);
+  const { resampleStrip, restoreRows } = createStripResampler(displayFrame, {
+    width,
+    height,
+    channelCount,
+  });
+  for (let top = 0; top < height; top += STRIP_ROW_COUNT) {
+    copyClipped(restoreRows(resampleStrip(top), rowBytes), pixels, top * rowBytes);
   }
   return { width, height, channelCount, pixels };
 }
 
+/** Green takes the rounding error of each row, so that grey stays grey. */
+function createYuvMatrix(gain: number): Int16Array {
+  const scaleFactor = (factor: number): number => Math.round(factor * gain * WEIGHT_SUM);
+  return new Int16Array(
+    YUV_MATRIX.flatMap(([red, green, blue]) => [
+      scaleFactor(red),
+      scaleFactor(red + green + blue) - scaleFactor(red) - scaleFactor(blue),
+      scaleFactor(blue),
+    ]),
+  );
+}
+
 /**
- * Scales like `scaleFrame`, multiplies by `gain` (below 8) and converts to planar limited-range
- * BT.709 YUV 4:2:0. `size` must be even and at least 8 pixels wide. The result lies in scratch
- * memory, so the next `reserveScratch` invalidates it.
+ * Scales like `scaleFrame`, multiplies by `gain` and converts to planar limited-range
+ * BT.709 YUV 4:2:0. `width` and `height` must be even. The result lies in scratch memory, so the
+ * next `reserveScratch` invalidates it.
  */
-export function convertToYuv420(displayFrame: Frame, size: FrameSize, gain: number): Uint8Array {
-  const { width, height } = size;
+export function convertToYuv420(
+  displayFrame: Frame,
+  { width, height }: FrameSize,
+  gain: number,
+): Uint8Array {
+  const matrix = createYuvMatrix(gain);
   const lumaBytes = width * height;
-  const rowBytes = width * RGBX_BYTES;
-  const resampler = createRowResampler(displayFrame, size, gain, [
-    rowBytes,
-    rowBytes,
+  const stripBytes = width * STRIP_ROW_COUNT;
+  const { extraRegions, resampleStrip, restoreRows } = createStripResampler(
+    displayFrame,
+    { width, height, channelCount: 3 },
+    matrix.byteLength,
+    stripBytes,
+    stripBytes / 2,
     lumaBytes * 1.5,
-  ]);
-  const [upperRow, lowerRow, planes] = resampler.outputs;
-  for (let y = 0; y < height; y += 2) {
-    resampler.writeRow(y, upperRow.byteOffset, RGBX_BYTES);
-    resampler.writeRow(y + 1, lowerRow.byteOffset, RGBX_BYTES);
-    const blueChromaOffset = planes.byteOffset + lumaBytes + (y * width) / 4;
-    kernel.convertRowPairToYuv(
-      upperRow.byteOffset,
-      lowerRow.byteOffset,
+  );
+  const [factors, lumaColumns, chromaColumns, planes] = extraRegions;
+  factors.set(new Uint8Array(matrix.buffer));
+  const luma = planes.subarray(0, lumaBytes);
+  const blueChroma = planes.subarray(lumaBytes, lumaBytes * 1.25);
+  const redChroma = planes.subarray(lumaBytes * 1.25);
+  for (let top = 0; top < height; top += STRIP_ROW_COUNT) {
+    kernel.convertColumnsToYuv(
+      resampleStrip(top).byteOffset,
       width,
-      planes.byteOffset + y * width,
-      blueChromaOffset,
-      blueChromaOffset + lumaBytes / 4,
+      Math.min(255, Math.ceil(255 / gain)),
+      factors.byteOffset,
+      lumaColumns.byteOffset,
+      chromaColumns.byteOffset,
     );
+    copyClipped(restoreRows(lumaColumns, width), luma, top * width);
+    const chromaRows = restoreRows(chromaColumns, width / 2);
+    copyClipped(chromaRows.subarray(0, stripBytes / 4), blueChroma, (top * width) / 4);
+    copyClipped(chromaRows.subarray(stripBytes / 4), redChroma, (top * width) / 4);
   }
   return planes;
 }

@@ -13,6 +13,11 @@ function createFrame(width, height, channelCount, getValue, ArrayType = Uint8Arr
   return { width, height, channelCount, pixels };
 }
 
+function getLargestError(actual, expected) {
+  expect(actual).toHaveLength(expected.length);
+  return max(actual, (value, index) => Math.abs(value - expected[index]));
+}
+
 describe('scaleFrame', () => {
   it('keeps a uniform colour exactly, between any two sizes', () => {
     const side = fc.integer({ min: 1, max: 70 });
@@ -42,17 +47,20 @@ describe('scaleFrame', () => {
     );
   });
 
-  it('averages every source pixel once', () => {
+  it.each([1, 2, 5])('averages every source pixel once, at a scale of %i', (scale) => {
     const getValue = (x, y, channel) => (x * 37 + y * 101 + channel * 53) % 256;
-    const { pixels } = scaleFrame(createFrame(60, 30, 3, getValue), {
-      width: 12,
-      height: 6,
+    const { pixels } = scaleFrame(createFrame(23 * scale, 35 * scale, 3, getValue), {
+      width: 23,
+      height: 35,
       channelCount: 3,
     });
     const getBlockMean = (x, y, channel) =>
-      mean(createFrame(5, 5, 1, (dx, dy) => getValue(5 * x + dx, 5 * y + dy, channel)).pixels);
-    const expected = createFrame(12, 6, 3, getBlockMean, Float64Array).pixels;
-    expect(max(pixels, (value, index) => Math.abs(value - expected[index]))).toBeLessThan(1.5);
+      mean(
+        createFrame(scale, scale, 1, (dx, dy) => getValue(scale * x + dx, scale * y + dy, channel))
+          .pixels,
+      );
+    const expected = createFrame(23, 35, 3, getBlockMean, Float64Array).pixels;
+    expect(getLargestError(pixels, expected)).toBeLessThan(1.5);
   });
 
   it('crops about the centre instead of stretching', () => {
@@ -76,8 +84,52 @@ describe('convertToYuv420', () => {
       { width: 18, height: 10 },
       gain,
     );
-    expect([...planes]).toEqual(
-      [180, 45, 45].flatMap((length, plane) => Array(length).fill(yuv[plane])),
+    const expected = [180, 45, 45].flatMap((length, plane) => Array(length).fill(yuv[plane]));
+    expect(getLargestError(planes, expected)).toBeLessThanOrEqual(1);
+  });
+
+  it('keeps every grey neutral and within the limited range, at any gain', () => {
+    const ramp = createFrame(256, 2, 1, (x) => x);
+    for (let gain = 0.5; gain <= 2; gain += 0.013) {
+      const planes = convertToYuv420(ramp, ramp, gain);
+      expect([planes[0], new Set(planes.subarray(512))]).toEqual([16, new Set([128])]);
+      expect(planes[255]).toBeLessThanOrEqual(235);
+      expect(Math.abs(planes[255] - 16 - 219 * Math.min(1, gain))).toBeLessThanOrEqual(1);
+    }
+  });
+
+  it('puts each pixel at its index in the three planes, at any size', () => {
+    const halfSide = fc.integer({ min: 1, max: 30 });
+    const gains = fc.double({ min: 0.5, max: 2, noNaN: true });
+    fc.assert(
+      fc.property(halfSide, halfSide, gains, (halfWidth, halfHeight, gain) => {
+        const getValue = (x, y, channel) => (x * 37 + y * 101 + channel * 53) % 256;
+        const frame = createFrame(2 * halfWidth, 2 * halfHeight, 3, (x, y, channel) =>
+          getValue(x >> 1, y >> 1, channel),
+        );
+        const getYuv = (x, y) => {
+          const [red, green, blue] = [0, 1, 2].map((channel) =>
+            Math.min(1, (gain * getValue(x, y, channel)) / 255),
+          );
+          const luma = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+          return [
+            16 + 219 * luma,
+            128 + (224 * (blue - luma)) / 1.8556,
+            128 + (224 * (red - luma)) / 1.5748,
+          ];
+        };
+        const expected = [1, 0, 0].flatMap((shift, plane) => [
+          ...createFrame(
+            halfWidth << shift,
+            halfHeight << shift,
+            1,
+            (x, y) => getYuv(x >> shift, y >> shift)[plane],
+            Float64Array,
+          ).pixels,
+        ]);
+        expect(getLargestError(convertToYuv420(frame, frame, gain), expected)).toBeLessThan(2.5);
+      }),
+      { seed: 1, numRuns: 40 },
     );
   });
 });
