@@ -23,7 +23,7 @@ const MIN_CELL_SIZE_PX = 3;
 /** An oxygen emission line. Excesses are natural logarithms of ratios between channels. */
 interface EmissionLine {
   channel: 'green' | 'red';
-  getExcess(red: number, green: number, blue: number): number;
+  getRatio(red: number, green: number, blue: number): number;
   minExcess: number;
   /** Above the reference of the cell's altitude band. */
   minRelativeExcess: number;
@@ -35,7 +35,7 @@ interface EmissionLine {
 const EMISSION_LINES: EmissionLine[] = [
   {
     channel: 'green',
-    getExcess: (red, green, blue) => Math.log(green / Math.max(red, blue)),
+    getRatio: (red, green, blue) => green / Math.max(red, blue),
     minExcess: 0.18,
     minRelativeExcess: 0.18,
     minAreaFraction: 0.003,
@@ -44,7 +44,7 @@ const EMISSION_LINES: EmissionLine[] = [
   {
     channel: 'red',
     // Sodium lamps and twilight are orange: their green exceeds their blue, which cancels the red.
-    getExcess: (red, green, blue) => Math.log((red * Math.min(green, blue)) / (green * green)),
+    getRatio: (red, green, blue) => (red * Math.min(green, blue)) / (green * green),
     minExcess: 0.25,
     minRelativeExcess: 0.25,
     minAreaFraction: 0.02,
@@ -62,19 +62,37 @@ function groupCellsByAltitude({ geometry, grid, skyCells }: DiffuseScene): numbe
   return bands;
 }
 
+/** The excess of `line` in each sky cell; null when too few reach its minimum to form a region. */
+function measureExcesses(
+  { context, grid, skyCells }: DiffuseScene,
+  line: EmissionLine,
+): Float64Array | null {
+  const { red, green, blue } = grid;
+  const darkLevel = DARK_LEVELS[context.input.frame.pixels.BYTES_PER_ELEMENT];
+  const minRatio = Math.exp(line.minExcess);
+  const ratios = new Float64Array(green.length);
+  let coloredCount = 0;
+  for (const cell of skyCells) {
+    ratios[cell] = line.getRatio(
+      red[cell] + darkLevel,
+      green[cell] + darkLevel,
+      blue[cell] + darkLevel,
+    );
+    if (ratios[cell] >= minRatio) coloredCount++;
+  }
+  return coloredCount < line.minAreaFraction * skyCells.length ? null : ratios.map(Math.log);
+}
+
 /** For each cell that has the colour of `line` and added light, its excess over its band; else 0. */
 function measureEmission(
-  grid: ColorGrid,
-  bands: readonly number[][],
+  scene: DiffuseScene,
   line: EmissionLine,
-  darkLevel: number,
+  cellExcesses: Float64Array,
 ): Float32Array {
-  const { red, green, blue, [line.channel]: levels } = grid;
+  const levels = scene.grid[line.channel];
   const emission = new Float32Array(levels.length);
-  for (const cells of bands) {
-    const excesses = cells.map((cell) =>
-      line.getExcess(red[cell] + darkLevel, green[cell] + darkLevel, blue[cell] + darkLevel),
-    );
+  for (const cells of groupCellsByAltitude(scene)) {
+    const excesses = cells.map((cell) => cellExcesses[cell]);
     if (excesses.every((excess) => excess < line.minExcess)) continue;
     const referenceExcess = getQuantile(excesses, REFERENCE_QUANTILE);
     const referenceLevel = getQuantile(
@@ -108,14 +126,10 @@ export function detectAurora(scene: DiffuseScene): Detection | null {
   if (!isDark || (sun !== null && sun.altitudeDeg > MAX_SUN_ALTITUDE_DEG)) return null;
   if (input.frame.channelCount === 1 || grid.cellSizePx < MIN_CELL_SIZE_PX) return null;
 
-  const bands = groupCellsByAltitude(scene);
   const litCells = EMISSION_LINES.flatMap((line) => {
-    const emission = measureEmission(
-      grid,
-      bands,
-      line,
-      DARK_LEVELS[input.frame.pixels.BYTES_PER_ELEMENT],
-    );
+    const excesses = measureExcesses(scene, line);
+    if (!excesses) return [];
+    const emission = measureEmission(scene, line, excesses);
     const regions = extractRegions(new Uint8Array(emission.map(Math.sign)), grid.columnCount);
     return regions
       .filter((cells) => cells.length >= line.minAreaFraction * skyCells.length)

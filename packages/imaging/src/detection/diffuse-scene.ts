@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import type { FrameContext } from '../analysis/frame-context.ts';
 import { isSkyPixel } from '../sky-mask/sky-mask.ts';
 import { type ColorGrid, getCellCenter } from './color-grid.ts';
@@ -17,9 +16,10 @@ export function createDiffuseScene(
   geometry: SkyGeometry,
   grid: ColorGrid,
 ): DiffuseScene {
-  const skyCells = range(grid.green.length).filter((cell) => {
+  const skyCells: number[] = [];
+  for (let cell = 0; cell < grid.green.length; cell++) {
     const { x, y } = getCellCenter(grid, cell);
-    return isSkyPixel(context.skyMask, x, y);
-  });
+    if (isSkyPixel(context.skyMask, x, y)) skyCells.push(cell);
+  }
   return { context, geometry, grid, skyCells };
 }

@@ -1,7 +1,9 @@
-import { mode, range } from 'd3-array';
+import { mode, range, sum } from 'd3-array';
 import type { Frame } from '../frames/frame.ts';
 
 const SAMPLED_ROW_COUNT = 48;
+/** Even the least text that is recognised covers about 15 of this many samples. */
+const SCREENING_SAMPLE_COUNT = 3000;
 /** JPEG compression keeps a solid colour within this many levels. */
 const FLAT_TOLERANCE = 2;
 const MIN_FLAT_FRACTION = 0.45;
@@ -26,6 +28,32 @@ function getPixelLevel({ channelCount, pixels }: Frame, pixelIndex: number): num
   return pixels.BYTES_PER_ELEMENT === 1 ? sample : sample >> 8;
 }
 
+/** Whether a sample of the rows is mostly `background` and has some ink, which few skies pass. */
+function hasInkOnFlatColor(
+  frame: Frame,
+  rowStarts: number[],
+  rowLength: number,
+  background: number,
+): boolean {
+  const step = Math.ceil((rowLength * rowStarts.length) / SCREENING_SAMPLE_COUNT);
+  const levelCounts = new Int32Array(256);
+  for (let row = 0; row < rowStarts.length; row++) {
+    for (let x = row % step; x < rowLength; x += step) {
+      levelCounts[getPixelLevel(frame, rowStarts[row] + x)]++;
+    }
+  }
+  const flatCounts = levelCounts.subarray(
+    Math.max(0, background - FLAT_TOLERANCE),
+    background + FLAT_TOLERANCE + 1,
+  );
+  return (
+    sum(flatCounts) >= MIN_FLAT_FRACTION * sum(levelCounts) &&
+    levelCounts.some(
+      (count, level) => count > 0 && Math.abs(level - background) >= MIN_INK_CONTRAST,
+    )
+  );
+}
+
 /** Recognises a capture program's status picture: large centred text on a solid background. */
 export function isTextPlacard(frame: Frame): boolean {
   const { width, height } = frame;
@@ -36,8 +64,8 @@ export function isTextPlacard(frame: Frame): boolean {
   );
   const rowEnds = rowStarts.flatMap((start) => [start, start + rowLength - 1]);
   const background = mode(rowEnds, (pixelIndex) => getPixelLevel(frame, pixelIndex));
-  const maxUnevenCount = (1 - MIN_FLAT_FRACTION) * rowLength * SAMPLED_ROW_COUNT;
-  let unevenCount = 0;
+  if (!hasInkOnFlatColor(frame, rowStarts, rowLength, background)) return false;
+
   let textRowCount = 0;
   let halfToneCount = 0;
   let totalStrokeCount = 0;
@@ -48,13 +76,11 @@ export function isTextPlacard(frame: Frame): boolean {
     for (let pixelIndex = start; pixelIndex < start + rowLength; pixelIndex++) {
       const contrast = Math.abs(getPixelLevel(frame, pixelIndex) - background);
       const isInk = contrast >= MIN_INK_CONTRAST;
-      if (contrast > FLAT_TOLERANCE) unevenCount++;
       if (isInk) inkCount++;
       else if (contrast >= MIN_HALF_TONE_CONTRAST) halfToneCount++;
       if (isInk && !wasInk) strokeCount++;
       wasInk = isInk;
     }
-    if (unevenCount > maxUnevenCount) return false;
     totalStrokeCount += strokeCount;
     const hasEnoughInk = inkCount >= MIN_INK_FRACTION_PER_TEXT_ROW * rowLength;
     if (hasEnoughInk && strokeCount >= MIN_STROKES_PER_TEXT_ROW) textRowCount++;

@@ -38,11 +38,12 @@ export function readLuminanceWindow(
 ): void {
   const table = toneCurve === 'linear' ? LINEAR_TABLE : SRGB_TABLE;
   const isDeep = pixels instanceof Uint16Array;
-  for (let row = 0; row < sizePx; row++) {
-    let offset = ((top + row) * width + left) * channelCount + (channelCount >> 1);
-    const end = (row + 1) * sizePx;
-    for (let index = row * sizePx; index < end; index++, offset += channelCount) {
+  // Down the columns, so that the cache misses of all rows overlap.
+  for (let column = 0; column < sizePx; column++) {
+    let offset = (top * width + left + column) * channelCount + (channelCount >> 1);
+    for (let index = column; index < sizePx * sizePx; index += sizePx) {
       target[index] = isDeep ? pixels[offset] : table[pixels[offset]];
+      offset += width * channelCount;
     }
   }
 }

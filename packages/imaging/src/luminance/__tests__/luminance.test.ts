@@ -48,6 +48,29 @@ it('estimates the level and noise of the background in spite of stars', () => {
   expect(Math.abs(mean(noises) - 100)).toBeLessThan(10);
 });
 
+it('gives each tile its own level, also the partial tiles at the edges', () => {
+  const side = fc.integer({ min: 1, max: 100 });
+  fc.assert(
+    fc.property(
+      side,
+      side,
+      fc.uint16Array({ minLength: 16, maxLength: 16 }),
+      (width, height, tileLevels) => {
+        const columnCount = Math.ceil(width / 32);
+        const values = new Uint16Array(width * height).map(
+          (_value, index) =>
+            tileLevels[((index / width) >> 5) * columnCount + ((index % width) >> 5)],
+        );
+        const { levels } = createBackgroundMap({ width, height, binFactor: 1, values });
+        expect([...levels]).toEqual([
+          ...tileLevels.subarray(0, columnCount * Math.ceil(height / 32)),
+        ]);
+      },
+    ),
+    { seed: 1 },
+  );
+});
+
 it('selects the value of any rank', () => {
   fc.assert(
     fc.property(fc.int32Array({ minLength: 1, min: 0, max: 20 }), fc.nat(), (values, index) => {
