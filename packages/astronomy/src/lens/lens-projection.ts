@@ -95,6 +95,14 @@ export function createLensProjection(lens: LensModel): LensProjection {
   };
 }
 
+/**
+ * A copy of `lens` with `changes`. Each object spread has a hidden class of its own, and each new
+ * class would make V8 compile all code that projects stars again.
+ */
+export function adjustLens(lens: LensModel, changes: Partial<LensModel>): LensModel {
+  return Object.assign(createIdealLens(lens.width, lens.height), lens, changes);
+}
+
 /** A level, north-up equidistant lens whose horizon is the frame's inscribed circle. */
 export function createIdealLens(width: number, height: number): LensModel {
   return {

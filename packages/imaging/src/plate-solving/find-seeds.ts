@@ -1,4 +1,4 @@
-import { DEGREES_PER_RADIAN } from '@nightdome/astronomy';
+import { adjustLens, DEGREES_PER_RADIAN } from '@nightdome/astronomy';
 import type { LensModel, PixelPoint } from '@nightdome/contracts';
 import type { StarMatch } from './fit-lens.ts';
 import { getStarEvidence } from './match-stars.ts';
@@ -95,8 +95,7 @@ function checkPattern(
 
 function convertSimilarityToLens(similarity: Similarity, size: FrameSize): LensModel {
   const { parity, scaledCosine, scaledSine } = similarity;
-  return {
-    ...CHART_LENS,
+  return adjustLens(CHART_LENS, {
     ...size,
     centerX: similarity.zenithX,
     centerY: similarity.zenithY,
@@ -104,7 +103,7 @@ function convertSimilarityToLens(similarity: Similarity, size: FrameSize): LensM
     aspectRatio: similarity.aspectRatio,
     azimuthOffsetDeg: parity * Math.atan2(scaledSine, scaledCosine) * DEGREES_PER_RADIAN,
     isMirrored: parity < 0,
-  };
+  });
 }
 
 /** Tries every pattern on every pair among the first `sourceDepth` sources. Best seed first. */

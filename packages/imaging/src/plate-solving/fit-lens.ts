@@ -1,4 +1,4 @@
-import { createLensProjection } from '@nightdome/astronomy';
+import { adjustLens, createLensProjection } from '@nightdome/astronomy';
 import type { LensModel, PixelPoint } from '@nightdome/contracts';
 import { median } from 'd3-array';
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
@@ -30,19 +30,24 @@ export interface LensEstimate {
 
 /** What holds for any upward-looking fisheye before a star is matched. */
 export function createFisheyePrior(seedLens: LensModel): LensEstimate {
-  const sigmas = packLens({
-    ...seedLens,
-    centerX: seedLens.width,
-    centerY: seedLens.height,
-    focalPx: seedLens.focalPx,
-    aspectRatio: 0.015,
-    azimuthOffsetDeg: 90,
-    tiltEastDeg: 7,
-    tiltNorthDeg: 7,
-    radialTerms: [0.04, 0.008, 0.002],
-  });
+  const sigmas = packLens(
+    adjustLens(seedLens, {
+      centerX: seedLens.width,
+      centerY: seedLens.height,
+      focalPx: seedLens.focalPx,
+      aspectRatio: 0.015,
+      azimuthOffsetDeg: 90,
+      tiltEastDeg: 7,
+      tiltNorthDeg: 7,
+      radialTerms: [0.04, 0.008, 0.002],
+    }),
+  );
   return {
-    lens: { ...seedLens, tiltEastDeg: 0, tiltNorthDeg: 0, radialTerms: TYPICAL_RADIAL_TERMS },
+    lens: adjustLens(seedLens, {
+      tiltEastDeg: 0,
+      tiltNorthDeg: 0,
+      radialTerms: TYPICAL_RADIAL_TERMS,
+    }),
     information: Matrix.diag(sigmas.map((sigma) => sigma ** -2)).to2DArray(),
   };
 }
@@ -109,7 +114,7 @@ export function fitLens(
   matches: StarMatch[],
   prior: LensEstimate,
 ): LensEstimate | null {
-  let estimate: LensEstimate | null = { ...prior, lens: initialLens };
+  let estimate: LensEstimate | null = { lens: initialLens, information: prior.information };
   for (let iteration = 0; estimate && iteration < ITERATION_COUNT; iteration++) {
     estimate = improveLens(estimate.lens, matches, prior);
   }

@@ -1,4 +1,5 @@
 import {
+  adjustLens,
   applyMatrix,
   DEGREES_PER_RADIAN,
   getCameraAxes,
@@ -42,16 +43,11 @@ export function packLens(lens: LensModel): number[] {
   ];
 }
 
-export function unpackLens(
-  { width, height, isMirrored }: LensModel,
-  parameters: number[],
-): LensModel {
+export function unpackLens(lens: LensModel, parameters: number[]): LensModel {
   const [centerX, centerY, focalPx, aspectRatio, azimuthOffsetDeg, tiltEastDeg, tiltNorthDeg] =
     parameters;
   const radialTerms = parameters.slice(FIRST_RADIAL_INDEX);
-  return {
-    width,
-    height,
+  return adjustLens(lens, {
     centerX,
     centerY,
     focalPx,
@@ -60,8 +56,7 @@ export function unpackLens(
     azimuthOffsetDeg,
     tiltEastDeg,
     tiltNorthDeg,
-    isMirrored,
-  };
+  });
 }
 
 /** A lens projection with its derivatives, in the parameter order of `packLens`. */
@@ -76,7 +71,7 @@ export function linearizeLens(lens: LensModel): LinearizedLens {
   const { focalPx, aspectRatio } = lens;
   const axes = getCameraAxes(lens);
   const steppedAxes = ATTITUDE_FIELDS.map((field) =>
-    getCameraAxes({ ...lens, [field]: lens[field] + ATTITUDE_STEP_DEG }),
+    getCameraAxes(adjustLens(lens, { [field]: lens[field] + ATTITUDE_STEP_DEG })),
   );
   const gradientX = new Float64Array(PARAMETER_COUNT);
   const gradientY = new Float64Array(PARAMETER_COUNT);

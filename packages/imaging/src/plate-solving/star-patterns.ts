@@ -1,4 +1,4 @@
-import { createIdealLens, createLensProjection } from '@nightdome/astronomy';
+import { adjustLens, createIdealLens, createLensProjection } from '@nightdome/astronomy';
 import type { LensModel, PixelPoint } from '@nightdome/contracts';
 import { TYPICAL_RADIAL_TERMS } from './lens-parameters.ts';
 import { findNearestIndices, listNeighborPairs } from './point-pairs.ts';
@@ -17,11 +17,10 @@ const MIN_SIGMA_RAD = 0.003;
 const DIMMING_MAG_PER_AIRMASS = 0.5;
 
 /** A level, north-up fisheye with its zenith at the origin and one pixel per radian. */
-export const CHART_LENS: LensModel = {
-  ...createIdealLens(1, 1),
+export const CHART_LENS: LensModel = adjustLens(createIdealLens(1, 1), {
   focalPx: 1,
   radialTerms: TYPICAL_RADIAL_TERMS,
-};
+});
 
 /** A star as `CHART_LENS` shows it. */
 export interface ChartStar extends PixelPoint {

@@ -1,4 +1,4 @@
-import { createLensProjection, normalizeDegrees } from '@nightdome/astronomy';
+import { adjustLens, createLensProjection, normalizeDegrees } from '@nightdome/astronomy';
 import {
   type Calibration,
   type CalibrationDiagnosis,
@@ -129,7 +129,7 @@ function adoptSolution(state: TrackerState, solution: PlateSolution, timeMs: num
       ? refineEstimate(state.known, solution, timeMs)
       : solution;
   const calibration = {
-    lens: { ...lens, azimuthOffsetDeg: normalizeDegrees(lens.azimuthOffsetDeg) },
+    lens: adjustLens(lens, { azimuthOffsetDeg: normalizeDegrees(lens.azimuthOffsetDeg) }),
     zenith: createLensProjection(lens).projectDirection([0, 0, 1]),
     matchedStarCount: solution.matches.length,
     rmsDeg: getRmsDeg(lens, solution.matches),

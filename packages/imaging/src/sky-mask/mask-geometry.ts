@@ -1,4 +1,9 @@
-import { createIdealLens, createLensProjection, getLensRadiusPx } from '@nightdome/astronomy';
+import {
+  adjustLens,
+  createIdealLens,
+  createLensProjection,
+  getLensRadiusPx,
+} from '@nightdome/astronomy';
 import type { LensModel } from '@nightdome/contracts';
 import { getCellCenter, type SkyMask } from './sky-mask.ts';
 
@@ -30,12 +35,12 @@ export function createApproximateLens(mask: SkyMask, width: number, height: numb
     sumXX += x * x;
     sumYY += y * y;
   });
-  const lens = { ...createIdealLens(width, height), radialTerms: EQUISOLID_RADIAL_TERMS };
+  const lens = adjustLens(createIdealLens(width, height), { radialTerms: EQUISOLID_RADIAL_TERMS });
   if (count < 2) return lens;
   const centerX = sumX / count;
   const centerY = sumY / count;
   const radiusPx =
     2 * Math.sqrt(Math.max(sumXX / count - centerX ** 2, sumYY / count - centerY ** 2));
   const focalPx = (lens.focalPx * radiusPx) / getLensRadiusPx(lens, Math.PI / 2);
-  return { ...lens, centerX, centerY, focalPx };
+  return adjustLens(lens, { centerX, centerY, focalPx });
 }
