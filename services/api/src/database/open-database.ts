@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { MIGRATIONS_DIRECTORY } from '../paths.ts';
+import { definePreparedQuery } from './prepared-queries.ts';
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
@@ -33,10 +34,14 @@ export function openDatabase(dataDirectory: string): Database {
   return database;
 }
 
+const getTransaction = definePreparedQuery(({ $client }) =>
+  $client.transaction((operation: () => unknown) => operation()),
+);
+
 /**
  * Runs the synchronous `operation` atomically; nested calls become savepoints. The write lock is
  * taken first, so that a command-line process on the same database causes a wait, not an error.
  */
 export function runTransaction<Result>(database: Database, operation: () => Result): Result {
-  return database.$client.transaction(operation).immediate();
+  return getTransaction(database).immediate(operation) as Result;
 }

@@ -24,13 +24,18 @@ function createEndpoint(
   handler: UntypedHandler,
 ): RequestHandler {
   return async (request, response) => {
-    const callHandler = async (body: unknown, file?: Buffer): Promise<unknown> =>
+    const callHandler = async (
+      body: unknown,
+      file?: Buffer,
+      spoolPath?: string,
+    ): Promise<unknown> =>
       handler({
         ...response.locals.principal,
         params: request.params,
         query: route.query && validateInput(route.query, request.query),
         body: route.body && validateInput(route.body, body),
         file,
+        spoolPath,
         request,
         response,
       });

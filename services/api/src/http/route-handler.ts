@@ -25,7 +25,7 @@ export type RouteRequest<Route extends RouteDefinition> = {
 } & When<Route, { access: 'user' }, { user: UserRow; sessionId: string }> &
   When<Route, { access: 'user'; path: `/cameras/:id${string}` }, { camera: CameraRow }> &
   When<Route, { access: 'device' }, { camera: CameraRow }> &
-  When<Route, { fileField: string }, { file: Buffer }>;
+  When<Route, { fileField: string }, { file: Buffer; spoolPath: string }>;
 
 /** The handler of a route with a `contentType` writes to `response` itself. */
 type RouteReply<Route> = Route extends { response: unknown } ? RouteInput<Route, 'response'> : void;

@@ -53,7 +53,7 @@ export function rethrowMultipartError(error: NodeJS.ErrnoException): never {
 export async function receiveUpload<Result>(
   context: ServerContext,
   { request, response, fileField }: { request: Request; response: Response; fileField: string },
-  consumeUpload: (metadata: unknown, file: Buffer) => Promise<Result>,
+  consumeUpload: (metadata: unknown, file: Buffer, spoolPath: string) => Promise<Result>,
 ): Promise<Result> {
   assertContentLength(request, MAX_IMAGE_BYTES + MAX_JSON_BYTES);
   const parseMultipart = multer({
@@ -65,12 +65,13 @@ export async function receiveUpload<Result>(
   }).single(fileField);
   await promisify(parseMultipart)(request, response).catch(rethrowMultipartError);
   if (!request.file) throw new ApiError('VALIDATION_FAILED', `${fileField}: Expected a file part`);
+  const spoolPath = request.file.path;
   try {
     const metadata = parseJsonField('metadata', request.body.metadata);
-    return await consumeSpooledFile(context, request.file.path, (file) =>
-      consumeUpload(metadata, file),
+    return await consumeSpooledFile(context, spoolPath, (file) =>
+      consumeUpload(metadata, file, spoolPath),
     );
   } finally {
-    await rm(request.file.path, { force: true });
+    await rm(spoolPath, { force: true });
   }
 }

@@ -22,11 +22,12 @@ export function createDeviceLinkModule(context: ServerContext): ServerModule {
 
       sendHeartbeat: ({ camera, body }) => recordHeartbeat(context, camera.id, body),
 
-      async uploadImage({ camera, body: { takenAt, endAt, sensors, ...fields }, file }) {
+      async uploadImage({ camera, body: { takenAt, endAt, sensors, ...fields }, file, spoolPath }) {
         const takenAtMs = Date.parse(takenAt);
         await ingestImage(context, camera, {
           ...fields,
           bytes: file,
+          spoolPath,
           senderKey: String(takenAtMs),
           takenAtMs,
           timeSource: 'agent',

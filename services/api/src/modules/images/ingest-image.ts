@@ -11,7 +11,7 @@ import { enqueueJob } from '../../jobs/job-queue.ts';
 import { findActiveCamera, getActiveCamera, updateCameraRow } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import { assertDiskSpace } from '../media/disk-space.ts';
-import { getMediaPath, writeMediaFile } from '../media/media-files.ts';
+import { getMediaPath, publishMediaFile, writeMediaFile } from '../media/media-files.ts';
 import { ensureNight } from '../nights/ensure-night.ts';
 import { assertPlausibleTime, type CaptureTime } from './capture-time.ts';
 import { getImageKeys } from './image-keys.ts';
@@ -21,6 +21,8 @@ import { type ImageRow, images, type ImageSkipReason } from './tables.ts';
 
 export interface IncomingImage extends CaptureTime {
   bytes: Buffer;
+  /** A temporary file that holds `bytes`. A new frame is moved from there, not written again. */
+  spoolPath?: string;
   /** The sender's own name for the frame. Without it, equal bytes mean the same frame. */
   senderKey?: string;
   /** Defaults to the EXIF value. */
@@ -100,7 +102,7 @@ export async function ingestImage(
   incoming: IncomingImage,
 ): Promise<IngestResult> {
   const { config, database, clock } = context;
-  const { bytes, senderKey, gain, report, sensorValues, isArchive = false } = incoming;
+  const { bytes, spoolPath, senderKey, gain, report, sensorValues, isArchive = false } = incoming;
   const [inspection, digest] = await Promise.all([
     inspectImage(bytes),
     subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>),
@@ -140,7 +142,9 @@ export async function ingestImage(
 
   const duplicate = findDuplicate();
   if (duplicate) return duplicate;
-  await writeMediaFile(config.dataDirectory, getImageKeys(values).frameKey, bytes);
+  const { frameKey } = getImageKeys(values);
+  if (spoolPath) await publishMediaFile(config.dataDirectory, frameKey, spoolPath);
+  else await writeMediaFile(config.dataDirectory, frameKey, bytes);
   try {
     return runTransaction(database, () => findDuplicate() ?? insertImage());
   } catch (error) {

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import type { DetectionToggles, FrameReport, Site } from '@nightdome/contracts';
 import {
   createDisplayFrame,
@@ -73,7 +73,7 @@ async function writeRenditions(image: ImageRow, displayFrame: Frame): Promise<vo
 /** Decodes the frame once and feeds the analysis, the thumbnail and the night's products. */
 async function processFrame(task: FrameTask): Promise<FrameOutcome> {
   const { frameKey } = getImageKeys(task.image);
-  const bytes = await readFile(getMediaPath(getWorkerSettings().dataDirectory, frameKey));
+  const bytes = readFileSync(getMediaPath(getWorkerSettings().dataDirectory, frameKey));
   const frame = await decodeFrame(bytes).catch(() => null);
   if (!frame) return { skipReason: 'corrupt' };
   if (!task.report && isTextPlacard(frame)) return { skipReason: 'placard' };

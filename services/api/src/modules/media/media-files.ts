@@ -1,7 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { renameSync, rmSync, writeFileSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  closeSync,
+  fsync,
+  mkdirSync,
+  openSync,
+  renameSync,
+  rmSync,
+  writeFile,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
+
+// Only calls that wait for the disk use the thread pool, whose overhead exceeds a small call's cost.
+const flushDescriptor = promisify(fsync);
+const writeDescriptor = promisify(writeFile);
 
 export type MediaCategory = 'frames' | 'renditions' | 'thumbnails' | 'products' | 'events';
 
@@ -28,9 +41,13 @@ export function createTemporaryPath(dataDirectory: string): string {
   return path.join(getTemporaryDirectory(dataDirectory), randomUUID());
 }
 
-async function flushPath(filePath: string): Promise<void> {
-  const handle = await open(filePath);
-  await handle.sync().finally(() => handle.close());
+export async function withDescriptor(
+  filePath: string,
+  flags: 'r' | 'w',
+  operation: (descriptor: number) => Promise<void>,
+): Promise<void> {
+  const descriptor = openSync(filePath, flags);
+  await operation(descriptor).finally(() => closeSync(descriptor));
 }
 
 /** Moves the finished file at `sourcePath` to `key`, atomically and durably. */
@@ -40,9 +57,10 @@ export async function publishMediaFile(
   sourcePath: string,
 ): Promise<void> {
   const filePath = getMediaPath(dataDirectory, key);
-  await Promise.all([flushPath(sourcePath), mkdir(path.dirname(filePath), { recursive: true })]);
-  await rename(sourcePath, filePath);
-  await flushPath(path.dirname(filePath));
+  await withDescriptor(sourcePath, 'r', flushDescriptor);
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  renameSync(sourcePath, filePath);
+  await withDescriptor(path.dirname(filePath), 'r', flushDescriptor);
 }
 
 export async function writeMediaFile(
@@ -52,10 +70,10 @@ export async function writeMediaFile(
 ): Promise<void> {
   const temporaryPath = createTemporaryPath(dataDirectory);
   try {
-    await writeFile(temporaryPath, bytes);
+    await withDescriptor(temporaryPath, 'w', (descriptor) => writeDescriptor(descriptor, bytes));
     await publishMediaFile(dataDirectory, key, temporaryPath);
   } catch (error) {
-    await rm(temporaryPath, { force: true });
+    rmSync(temporaryPath, { force: true });
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
 import type { ServerContext } from '../../context.ts';
 import { getBearerToken } from '../../http/authenticate-request.ts';
 import { consumeSpooledFile, rethrowMultipartError } from '../../http/uploads.ts';
@@ -38,12 +38,17 @@ export function createSyncApiModule(context: ServerContext): ServerModule {
           if (asset === 'camera') saveSyncApiStation(context, camera.id, findSensorSlots(metadata));
           if (mediaPath) {
             await consumeSpooledFile(context, mediaPath, (bytes) =>
-              receiveSyncImage(context, camera, { metadata, bytes, receivedAtMs }),
+              receiveSyncImage(context, camera, {
+                metadata,
+                bytes,
+                spoolPath: mediaPath,
+                receivedAtMs,
+              }),
             );
           }
           return { id: deriveReplyId(metadataBytes) };
         } finally {
-          if (mediaPath) await rm(mediaPath, { force: true });
+          if (mediaPath) rmSync(mediaPath, { force: true });
         }
       },
     },

@@ -1,13 +1,12 @@
 import { on } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { writeFileSync } from 'node:fs';
 import { devNull } from 'node:os';
-import type { Readable } from 'node:stream';
-import { buffer as readStream } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { ApiError, MAX_IMAGE_BYTES } from '@nightdome/contracts';
 import createParser from 'busboy';
 import type { Request } from 'express';
 import { assertContentLength } from '../../http/uploads.ts';
+import { withDescriptor } from '../media/media-files.ts';
 
 const MAX_METADATA_BYTES = 256 * 1024;
 /** Assets other than frames are discarded as they arrive; a long night's video is about 100 MB. */
@@ -18,21 +17,6 @@ export interface PartReceiver {
   verifyMetadata(metadataBytes: Buffer): void;
   /** Where the media is written; null discards it. */
   mediaPath: string | null;
-}
-
-async function* limitSize(
-  stream: Readable,
-  name: string,
-  maxBytes: number,
-): AsyncGenerator<Buffer> {
-  let byteCount = 0;
-  for await (const chunk of stream) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) {
-      throw new ApiError('PAYLOAD_TOO_LARGE', `${name} exceeds the limit of ${maxBytes} bytes`);
-    }
-    yield chunk;
-  }
 }
 
 /** Reads the file parts `metadata` and `media`, in that order, and returns the first. */
@@ -49,18 +33,32 @@ export async function readSyncParts(
   const parts = on(parser, 'file', { close: ['close'] });
   request.once('error', (error) => parser.destroy(error)).pipe(parser);
 
-  async function openPart(name: string, maxBytes: number): Promise<AsyncGenerator<Buffer>> {
+  async function readPart(
+    name: string,
+    maxBytes: number,
+    consumeChunk: (chunk: Buffer) => void,
+  ): Promise<void> {
     const { value: [actualName, stream] = [] } = await parts.next();
     if (actualName !== name)
       throw new ApiError('VALIDATION_FAILED', `${name}: Expected a file part`);
-    return limitSize(stream, name, maxBytes);
+    let byteCount = 0;
+    for await (const chunk of stream) {
+      byteCount += chunk.length;
+      if (byteCount > maxBytes) {
+        throw new ApiError('PAYLOAD_TOO_LARGE', `${name} exceeds the limit of ${maxBytes} bytes`);
+      }
+      consumeChunk(chunk);
+    }
   }
 
   try {
-    const metadataBytes = await readStream(await openPart('metadata', MAX_METADATA_BYTES));
+    const metadataChunks: Buffer[] = [];
+    await readPart('metadata', MAX_METADATA_BYTES, (chunk) => metadataChunks.push(chunk));
+    const metadataBytes = Buffer.concat(metadataChunks);
     verifyMetadata(metadataBytes);
-    const media = await openPart('media', maxMediaBytes);
-    await writeFile(mediaPath ?? devNull, media);
+    await withDescriptor(mediaPath ?? devNull, 'w', (descriptor) =>
+      readPart('media', maxMediaBytes, (chunk) => writeFileSync(descriptor, chunk)),
+    );
     return metadataBytes;
   } finally {
     // The client reads the reply only after it has sent the whole body.

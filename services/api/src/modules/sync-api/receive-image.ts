@@ -19,6 +19,7 @@ const MAX_UPLOAD_LATENCY_MS = 30 * SECOND_MS;
 export interface SyncImage {
   metadata: SyncMetadata;
   bytes: Buffer;
+  spoolPath: string;
   /** When the request began. */
   receivedAtMs: number;
 }
@@ -71,7 +72,7 @@ export async function receiveSyncImage(
   camera: CameraRow,
   image: SyncImage,
 ): Promise<void> {
-  const { metadata, bytes, receivedAtMs } = image;
+  const { metadata, bytes, spoolPath, receivedAtMs } = image;
   assertMediaMatches(image);
   if (metadata.createDate === null) {
     throw new ApiError('VALIDATION_FAILED', 'createDate: Expected Unix seconds');
@@ -85,6 +86,7 @@ export async function receiveSyncImage(
   await ingestImage(context, camera, {
     ...deriveSyncCaptureTime(createDateS, metadata),
     bytes,
+    spoolPath,
     senderKey: `syncApi ${createDateS}`,
     exposureMs: metadata.exposure ? metadata.exposure * SECOND_MS : null,
     gain: metadata.gain,

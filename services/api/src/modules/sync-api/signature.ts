@@ -1,13 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { ApiError, MINUTE_MS } from '@nightdome/contracts';
-import { range } from 'd3-array';
 import type { ServerContext } from '../../context.ts';
 import { decryptSecret, isSecretEqual } from '../../security/secrets.ts';
 import { findActiveCamera } from '../cameras/camera-queries.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 
 const SIGNATURE_WINDOW_MS = 5 * MINUTE_MS;
-const ACCEPTED_WINDOW_SHIFTS = range(-4, 2);
+/** Most likely first. */
+const ACCEPTED_WINDOW_SHIFTS = [0, -1, 1, -2, -3, -4];
 
 export interface SignatureCheck {
   camera: CameraRow;
