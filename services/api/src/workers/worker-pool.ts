@@ -6,7 +6,7 @@ import type { WorkerTasks } from './worker-main.ts';
 /** Threads for work that must not wait behind frames: satellite propagation, and short requests. */
 const DEDICATED_LANES = ['orbits', 'interactive'];
 /** Small generations make V8 collect often enough to release the frames' external buffers. */
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1024 };
 
 export type WorkerSettings = Pick<ServerConfig, 'dataDirectory' | 'workerCacheMb' | 'ffmpegPath'>;
 
