@@ -6,6 +6,41 @@ export function accumulateMaximum(target: usize, source: usize, byteCount: usize
   }
 }
 
+/**
+ * Writes a record, of the u32 offset and the 16 bytes, for each vector of `source` that exceeds
+ * `target` anywhere. Returns the records' length in bytes.
+ */
+export function collectIncreases(
+  target: usize,
+  source: usize,
+  byteCount: usize,
+  records: usize,
+): usize {
+  let end = records;
+  for (let offset: usize = 0; offset < byteCount; offset += 16) {
+    const values = v128.load(source + offset);
+    const isIncrease = v128.any_true(i8x16.sub_sat_u(values, v128.load(target + offset)));
+    store<usize>(end, offset);
+    v128.store(end, values, 4);
+    end += usize(isIncrease) * 20;
+  }
+  return end - records;
+}
+
+/** Raises `target` to the `byteCount` bytes of `records` from `collectIncreases`. */
+export function applyIncreases(
+  target: usize,
+  targetBytes: usize,
+  records: usize,
+  byteCount: usize,
+): void {
+  for (const end = records + byteCount; records + 20 <= end; records += 20) {
+    if (load<usize>(records) >= targetBytes) continue;
+    const address = target + load<usize>(records);
+    v128.store(address, i8x16.max_u(v128.load(address), v128.load(records, 4)));
+  }
+}
+
 /** Counts the local maxima that exceed the 8 pixels at distance `radius` by over `contrast`. */
 export function countPeaks(
   plane: usize,

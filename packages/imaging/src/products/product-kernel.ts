@@ -3,6 +3,8 @@ import { instantiateKernel } from '../kernels/kernel-runtime.ts';
 
 interface ProductKernel {
   accumulateMaximum(target: number, source: number, byteCount: number): void;
+  collectIncreases(target: number, source: number, byteCount: number, records: number): number;
+  applyIncreases(target: number, targetBytes: number, records: number, byteCount: number): void;
   countPeaks(
     plane: number,
     width: number,
