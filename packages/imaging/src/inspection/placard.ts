@@ -4,6 +4,7 @@ import type { Frame } from '../frames/frame.ts';
 const SAMPLED_ROW_COUNT = 48;
 /** Even the least text that is recognised covers about 15 of this many samples. */
 const SCREENING_SAMPLE_COUNT = 3000;
+const MIN_SCREENING_INK_COUNT = 3;
 /** JPEG compression keeps a solid colour within this many levels. */
 const FLAT_TOLERANCE = 2;
 const MIN_FLAT_FRACTION = 0.45;
@@ -42,15 +43,11 @@ function hasInkOnFlatColor(
       levelCounts[getPixelLevel(frame, rowStarts[row] + x)]++;
     }
   }
-  const flatCounts = levelCounts.subarray(
-    Math.max(0, background - FLAT_TOLERANCE),
-    background + FLAT_TOLERANCE + 1,
-  );
+  const countSamples = (minContrast: number): number =>
+    sum(levelCounts.filter((_count, level) => Math.abs(level - background) >= minContrast));
   return (
-    sum(flatCounts) >= MIN_FLAT_FRACTION * sum(levelCounts) &&
-    levelCounts.some(
-      (count, level) => count > 0 && Math.abs(level - background) >= MIN_INK_CONTRAST,
-    )
+    countSamples(FLAT_TOLERANCE + 1) <= (1 - MIN_FLAT_FRACTION) * countSamples(0) &&
+    countSamples(MIN_INK_CONTRAST) >= MIN_SCREENING_INK_COUNT
   );
 }
 

@@ -5,7 +5,7 @@ import {
   getLensRadiusPx,
 } from '@nightdome/astronomy';
 import type { LensModel } from '@nightdome/contracts';
-import { getCellCenter, type SkyMask } from './sky-mask.ts';
+import { createSkyMask, getCellCenter, type SkyMask } from './sky-mask.ts';
 
 /** The first term of 2 sin(θ / 2), under which equal areas show equal solid angles. */
 const EQUISOLID_RADIAL_TERMS = [-1 / 24];
@@ -16,7 +16,7 @@ export function clipMaskToHorizon(mask: SkyMask, lens: LensModel): SkyMask {
   const cells = mask.cells.map(
     (cell, index) => cell && Number((unprojectPixel(getCellCenter(mask, index))?.[2] ?? 0) > 0),
   );
-  return { ...mask, cells };
+  return createSkyMask(mask, cells);
 }
 
 /** A level fisheye whose horizon is the circle with the centroid and widest spread of `mask`. */

@@ -1,6 +1,6 @@
 import { clampValue } from '@nightdome/astronomy';
 import type { PixelPoint } from '@nightdome/contracts';
-import { getCellIndex, type SkyMask } from './sky-mask.ts';
+import { createSkyMask, getCellIndex, type SkyMask } from './sky-mask.ts';
 
 /** The running mean spans this many frames, which outlasts a dark cloud at the rim. */
 const MAX_AVERAGED_FRAME_COUNT = 24;
@@ -38,7 +38,7 @@ export function addFrameMask(history: MaskHistory, frameMask: SkyMask): SkyMask 
     if (starScores[index] <= OBSTRUCTED_SCORE) return 0;
     return Number(starScores[index] > SEEN_STAR_SCORE || brightShares[index] > FULL_SHARE / 2);
   });
-  return { ...frameMask, cells };
+  return createSkyMask(frameMask, cells);
 }
 
 /** Records where a clear frame shows or lacks the stars that it is deep enough for. */

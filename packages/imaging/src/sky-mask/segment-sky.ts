@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 import { extractRegions } from '../detection/connected-regions.ts';
 import { type LuminancePlane, PLANE_UNITS_PER_8_BIT_LEVEL } from '../luminance/luminance-plane.ts';
 import { selectRank } from '../luminance/order-statistics.ts';
-import type { SkyMask } from './sky-mask.ts';
+import { createSkyMask, type MaskLayout, type SkyMask } from './sky-mask.ts';
 
 const CELLS_ON_LONG_SIDE = 96;
 /** Ground and border stay below this share of the way from black to the darker parts of the sky. */
@@ -11,8 +11,6 @@ const SKY_LEVEL_SHARE = 0.4;
 const MAX_BLACK_LEVEL = 24 * PLANE_UNITS_PER_8_BIT_LEVEL;
 /** A smaller bright region is a lamp or the Moon in a black sky, not the sky itself. */
 const MIN_SKY_AREA_SHARE = 0.12;
-
-type MaskLayout = Omit<SkyMask, 'cells'>;
 
 /** The second darkest of four samples in each cell, which ignores stars and thin text. */
 function sampleCellLevels(plane: LuminancePlane, layout: MaskLayout): Int32Array {
@@ -64,7 +62,7 @@ export function segmentSky(plane: LuminancePlane): SkyMask {
   );
 
   const sky = greatest(extractRegions(cells, columnCount), ({ length }) => length) ?? [];
-  if (sky.length < MIN_SKY_AREA_SHARE * cells.length) return { ...layout, cells: cells.fill(1) };
+  if (sky.length < MIN_SKY_AREA_SHARE * cells.length) return createSkyMask(layout, cells.fill(1));
   for (const index of sky) cells[index] = 1;
 
   const isOnEdge = (index: number): boolean =>
@@ -73,5 +71,5 @@ export function segmentSky(plane: LuminancePlane): SkyMask {
   for (const region of extractRegions(darkCells, columnCount)) {
     if (!region.some(isOnEdge)) for (const index of region) cells[index] = 1;
   }
-  return { ...layout, cells };
+  return createSkyMask(layout, cells);
 }

@@ -9,6 +9,16 @@ export interface SkyMask {
   cells: Uint8Array;
 }
 
+export type MaskLayout = Omit<SkyMask, 'cells'>;
+
+/** Unlike an object spread, gives every mask one hidden class, so its readers stay optimized. */
+export function createSkyMask(
+  { cellSizePx, columnCount, rowCount }: MaskLayout,
+  cells: Uint8Array,
+): SkyMask {
+  return { cellSizePx, columnCount, rowCount, cells };
+}
+
 /** Index of the cell that holds the full-frame pixel (`x`, `y`); -1 outside the mask. */
 export function getCellIndex(mask: SkyMask, x: number, y: number): number {
   const column = Math.floor(x / mask.cellSizePx);

@@ -60,6 +60,20 @@ function sumAddedLight(
   return sum(cells, (cell) => getLight(levels[cell]) - getLight(baselineLevels[cell]));
 }
 
+/** The limits of `findGlow` for all brightened cells together, which most frames already fail. */
+function mayHoldGlow(gains: readonly number[], minCellCount: number): boolean {
+  let litCount = 0;
+  let brightening = 0;
+  let darkening = 0;
+  for (const gain of gains) {
+    if (gain < 0) darkening -= gain;
+    if (gain < MIN_CELL_GAIN) continue;
+    litCount++;
+    brightening += gain;
+  }
+  return litCount >= minCellCount && darkening <= MAX_DARKENING_RATIO * brightening;
+}
+
 /** The largest area that has gained light since `baseline`, apart from a change of exposure. */
 export function findGlow(
   grid: ColorGrid,
@@ -68,7 +82,7 @@ export function findGlow(
 ): Glow | null {
   const gains = skyCells.map((cell) => getCellGain(grid, baseline, cell));
   const minCellCount = Math.max(1, MIN_AREA_FRACTION * skyCells.length);
-  if (gains.filter((gain) => gain >= MIN_CELL_GAIN).length < minCellCount) return null;
+  if (!mayHoldGlow(gains, minCellCount)) return null;
 
   const skyGain = getQuantile(gains, EXPOSURE_QUANTILE);
   const isLit = new Uint8Array(grid.green.length);
