@@ -54,6 +54,7 @@ const configSchema = z.object({
 });
 
 export type ServerConfig = z.infer<typeof configSchema>;
+export type StorageConfig = Pick<ServerConfig, 'dataDirectory' | 'minFreeDiskMb'>;
 
 function getVariableName(key: PropertyKey): string {
   return String(key).replace(/[A-Z]/g, '_$&').toUpperCase();
@@ -84,9 +85,7 @@ export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig 
 }
 
 /** The settings of operator commands, which need no secret. */
-export function parseStorageConfig(
-  environment: NodeJS.ProcessEnv,
-): Pick<ServerConfig, 'dataDirectory' | 'minFreeDiskMb'> {
+export function parseStorageConfig(environment: NodeJS.ProcessEnv): StorageConfig {
   return parseEnvironment(
     configSchema.pick({ dataDirectory: true, minFreeDiskMb: true }),
     environment,
