@@ -1,5 +1,5 @@
 import { adjustLens, DEGREES_PER_RADIAN } from '@nightdome/astronomy';
-import type { LensModel, PixelPoint } from '@nightdome/contracts';
+import type { LensModel } from '@nightdome/contracts';
 import type { StarMatch } from './fit-lens.ts';
 import { getStarEvidence } from './match-stars.ts';
 import type { NearestSourceGrid } from './nearest-source-grid.ts';
@@ -34,25 +34,28 @@ interface Similarity {
   zenithY: number;
 }
 
-/** Sets `similarity` to put the pattern's pair on the sources; false if no camera looks so. */
+/** Sets `similarity` to put the pair of `chart` on the two sources; false if no camera looks so. */
 function alignPattern(
   similarity: Similarity,
-  { first, second }: StarPattern,
-  firstSource: PixelPoint,
-  secondSource: PixelPoint,
-  { width, height }: FrameSize,
+  chart: Float64Array,
+  firstRank: number,
+  secondRank: number,
+  { positions, field }: NearestSourceGrid,
 ): boolean {
   const { parity, aspectRatio } = similarity;
-  const chartX = parity * (second.x - first.x);
-  const chartY = second.y - first.y;
-  const frameX = secondSource.x - firstSource.x;
-  const frameY = (secondSource.y - firstSource.y) / aspectRatio;
+  const { width, height } = field.size;
+  const firstX = positions[2 * firstRank];
+  const firstY = positions[2 * firstRank + 1];
+  const chartX = parity * (chart[3] - chart[0]);
+  const chartY = chart[4] - chart[1];
+  const frameX = positions[2 * secondRank] - firstX;
+  const frameY = (positions[2 * secondRank + 1] - firstY) / aspectRatio;
   const inverseSquare = 1 / (chartX * chartX + chartY * chartY);
   const cosine = (frameX * chartX + frameY * chartY) * inverseSquare;
   const sine = (frameY * chartX - frameX * chartY) * inverseSquare;
-  const zenithX = firstSource.x - (cosine * parity * first.x - sine * first.y);
+  const zenithX = firstX - (cosine * parity * chart[0] - sine * chart[1]);
   if (Math.abs(zenithX - width / 2) > MAX_ZENITH_OFFSET_SHARE * width) return false;
-  const zenithY = firstSource.y - (sine * parity * first.x + cosine * first.y) * aspectRatio;
+  const zenithY = firstY - (sine * parity * chart[0] + cosine * chart[1]) * aspectRatio;
   if (Math.abs(zenithY - height / 2) > MAX_ZENITH_OFFSET_SHARE * height) return false;
 
   similarity.scaledCosine = cosine;
@@ -69,26 +72,29 @@ function alignPattern(
 /** Evidence from the pattern's check stars. Appends those that found a source to `matches`. */
 function checkPattern(
   { parity, aspectRatio, scaledCosine, scaledSine, zenithX, zenithY }: Similarity,
-  { checks }: StarPattern,
+  { stars, chart }: StarPattern,
   grid: NearestSourceGrid,
   matches: StarMatch[] | null,
 ): number {
+  const { positions, field } = grid;
   const squaredScale = scaledCosine * scaledCosine + scaledSine * scaledSine;
   let evidence = 0;
-  for (let index = 0; index < checks.length && evidence > ABANDON_EVIDENCE; index++) {
-    const check = checks[index];
-    const x = zenithX + scaledCosine * parity * check.x - scaledSine * check.y;
-    const y = zenithY + (scaledSine * parity * check.x + scaledCosine * check.y) * aspectRatio;
+  for (let index = 2; index < stars.length && evidence > ABANDON_EVIDENCE; index++) {
+    const chartX = parity * chart[3 * index];
+    const chartY = chart[3 * index + 1];
+    const x = zenithX + scaledCosine * chartX - scaledSine * chartY;
+    const y = zenithY + (scaledSine * chartX + scaledCosine * chartY) * aspectRatio;
     const rank = grid.getRank(x, y);
     evidence += MISS_EVIDENCE;
-    if (rank < 0) continue;
-    const source = grid.field.points[rank];
-    const variance = check.variance * squaredScale;
-    const distance = ((source.x - x) ** 2 + (source.y - y) ** 2) / variance;
-    if (distance > 9) continue;
-    const ratio = Math.exp(-distance / 2) / (2 * Math.PI * variance * grid.field.densities[rank]);
+    const variance = chart[3 * index + 2] * squaredScale;
+    const offsetX = positions[2 * rank] - x;
+    const offsetY = positions[2 * rank + 1] - y;
+    const square = offsetX * offsetX + offsetY * offsetY;
+    if (square > 9 * variance) continue;
+    const ratio =
+      Math.exp(-square / variance / 2) / (2 * Math.PI * variance * field.densities[rank]);
     evidence += getStarEvidence(ratio) - MISS_EVIDENCE;
-    if (ratio > 1) matches?.push({ star: check.star, source });
+    if (ratio > 1) matches?.push({ star: stars[index], source: field.points[rank] });
   }
   return evidence;
 }
@@ -106,19 +112,24 @@ function convertSimilarityToLens(similarity: Similarity, size: FrameSize): LensM
   });
 }
 
-/** Tries every pattern on every pair among the first `sourceDepth` sources. Best seed first. */
+/**
+ * Tries every pattern on every pair among the first `sourceDepth` sources. Returns the best
+ * `seedCount` seeds, best first.
+ */
 export function findSeeds(
   patterns: StarPattern[],
   grid: NearestSourceGrid,
   sourceDepth: number,
   aspectRatio: number,
+  seedCount: number,
 ): Seed[] {
   const { points, size } = grid.field;
   const pairs = listNeighborPairs(points, sourceDepth, PAIR_NEIGHBOR_COUNT).flatMap(([a, b]) => [
-    [points[a], points[b]],
-    [points[b], points[a]],
+    [a, b],
+    [b, a],
   ]);
   const seeds: (Seed & { evidence: number })[] = [];
+  let minEvidence = MIN_SEED_EVIDENCE;
   for (const parity of [1, -1]) {
     const similarity = {
       parity,
@@ -128,18 +139,20 @@ export function findSeeds(
       zenithX: NaN,
       zenithY: NaN,
     };
-    for (const [firstSource, secondSource] of pairs) {
+    for (const [firstRank, secondRank] of pairs) {
       for (const pattern of patterns) {
-        if (!alignPattern(similarity, pattern, firstSource, secondSource, size)) continue;
-        if (checkPattern(similarity, pattern, grid, null) < MIN_SEED_EVIDENCE) continue;
+        if (!alignPattern(similarity, pattern.chart, firstRank, secondRank, grid)) continue;
+        if (checkPattern(similarity, pattern, grid, null) <= minEvidence) continue;
         const matches = [
-          { star: pattern.first.star, source: firstSource },
-          { star: pattern.second.star, source: secondSource },
+          { star: pattern.stars[0], source: points[firstRank] },
+          { star: pattern.stars[1], source: points[secondRank] },
         ];
         const evidence = checkPattern(similarity, pattern, grid, matches);
         seeds.push({ lens: convertSimilarityToLens(similarity, size), matches, evidence });
+        seeds.sort((a, b) => b.evidence - a.evidence).splice(seedCount);
+        minEvidence = seeds[seedCount - 1]?.evidence ?? MIN_SEED_EVIDENCE;
       }
     }
   }
-  return seeds.sort((a, b) => b.evidence - a.evidence);
+  return seeds;
 }

@@ -76,8 +76,8 @@ function searchSky(
 ): PlateSolution | null {
   let best: PlateSolution | null = null;
   for (const { starDepth, sourceDepth, aspectRatio, seedCount } of passes) {
-    const seeds = findSeeds(listStarPatterns(stars, starDepth), grid, sourceDepth, aspectRatio);
-    for (const seed of seeds.slice(0, seedCount)) {
+    const patterns = listStarPatterns(stars, starDepth);
+    for (const seed of findSeeds(patterns, grid, sourceDepth, aspectRatio, seedCount)) {
       const solution = growSolution(seed, stars, grid.field);
       if (!solution) continue;
       // One seed can settle on a lens that fits only its part of the sky; two rarely agree on it.

@@ -1,5 +1,5 @@
 import { adjustLens, createIdealLens, createLensProjection } from '@nightdome/astronomy';
-import type { LensModel, PixelPoint } from '@nightdome/contracts';
+import type { LensModel } from '@nightdome/contracts';
 import { TYPICAL_RADIAL_TERMS } from './lens-parameters.ts';
 import { findNearestIndices, listNeighborPairs } from './point-pairs.ts';
 import type { SkyStar } from './sky-stars.ts';
@@ -22,16 +22,11 @@ export const CHART_LENS: LensModel = adjustLens(createIdealLens(1, 1), {
   radialTerms: TYPICAL_RADIAL_TERMS,
 });
 
-/** A star as `CHART_LENS` shows it. */
-export interface ChartStar extends PixelPoint {
-  star: SkyStar;
-}
-
-/** Two stars that fix a similarity transform, and nearby stars that test it. */
+/** Two stars that fix a similarity transform, followed by nearby stars that test it. */
 export interface StarPattern {
-  first: ChartStar;
-  second: ChartStar;
-  checks: (ChartStar & { variance: number })[];
+  stars: SkyStar[];
+  /** For each star, x and y as `CHART_LENS` shows it and their variance; flat for speed. */
+  chart: Float64Array;
 }
 
 /** Patterns among the `depth` stars that a camera sees brightest. */
@@ -41,7 +36,7 @@ export function listStarPatterns(stars: SkyStar[], depth: number): StarPattern[]
     magnitude + DIMMING_MAG_PER_AIRMASS / apparentEnu[2];
   const chart = stars
     .toSorted((a, b) => getDimmedMagnitude(a) - getDimmedMagnitude(b))
-    .map((star): ChartStar => {
+    .map((star) => {
       const { x, y } = projectDirection(star.apparentEnu);
       return { x, y, star };
     });
@@ -53,15 +48,18 @@ export function listStarPatterns(stars: SkyStar[], depth: number): StarPattern[]
     const middle = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
     const checks = findNearestIndices(chart, 50 + 2 * rank, middle, CHECK_STAR_COUNT + 2)
       .filter((index) => index !== rank && index !== otherRank)
-      .map((index) => {
-        const check = chart[index];
-        const square = Math.min(
-          getSquaredDistance(check, first),
-          getSquaredDistance(check, second),
-        );
-        const variance = MIN_SIGMA_RAD ** 2 + DISTORTION_SHARE ** 2 * square;
-        return { x: check.x, y: check.y, star: check.star, variance };
-      });
-    return [{ first, second, checks }];
+      .map((index) => chart[index]);
+    const members = [first, second, ...checks];
+    const values = new Float64Array(3 * members.length);
+    members.forEach((member, index) => {
+      const square = Math.min(
+        getSquaredDistance(member, first),
+        getSquaredDistance(member, second),
+      );
+      values[3 * index] = member.x;
+      values[3 * index + 1] = member.y;
+      values[3 * index + 2] = MIN_SIGMA_RAD ** 2 + DISTORTION_SHARE ** 2 * square;
+    });
+    return [{ stars: members.map(({ star }) => star), chart: values }];
   });
 }
