@@ -4,6 +4,8 @@
 # With one arena and fixed thresholds, glibc gives each frame the memory of the previous one,
 # instead of mapping new pages or keeping a copy for every thread. Other systems ignore these.
 export MALLOC_ARENA_MAX=1 MALLOC_MMAP_THRESHOLD_=33554432 MALLOC_TRIM_THRESHOLD_=67108864
+# A frame above that threshold, from 11 megapixels, is mapped in huge pages with few page faults.
+export GLIBC_TUNABLES="glibc.malloc.hugetlb=1${GLIBC_TUNABLES:+:$GLIBC_TUNABLES}"
 
 # --initial-old-space-size
 #     A decoded frame fits below the limit that starts a full collection.
