@@ -1,6 +1,6 @@
 import type { Detection } from '@nightdome/contracts';
 import { bisect, mean } from 'd3-array';
-import { type ColorGrid, getCellCenter, getCellIndex } from './color-grid.ts';
+import { getCellCenter, getCellIndex } from './color-grid.ts';
 import { extractRegions } from './connected-regions.ts';
 import { getCropBox } from './crop.ts';
 import { createDetection, getFrameInterval } from './detection-record.ts';
