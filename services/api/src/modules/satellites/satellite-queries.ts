@@ -10,11 +10,15 @@ import {
   type Site,
   siteSchema,
 } from '@nightdome/contracts';
+import { desc } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
+import { cameras } from '../cameras/tables.ts';
 import { serializeTwilight } from '../sites/local-time.ts';
 import type { OverheadResult } from './worker-tasks.ts';
 
 const ORBITS_LANE = 'orbits';
+/** Well within the capacity of `CatalogCache`, so that one run does not evict its own results. */
+const MAX_PRECOMPUTED_CAMERA_COUNT = 200;
 const EMPTY_OVERHEAD_RESULT: OverheadResult = {
   elements: getElementsStatus([], 0),
   aboveHorizonCount: 0,
@@ -22,13 +26,30 @@ const EMPTY_OVERHEAD_RESULT: OverheadResult = {
 };
 
 /** Brings the worker's catalog up to date. Returns false when no directory is configured. */
-export async function reloadElements({ config, workers, logger }: ServerContext): Promise<boolean> {
+async function reloadElements({ config, workers, logger }: ServerContext): Promise<boolean> {
   const directory = config.orbitalElementsDirectory;
   if (!directory) return false;
   for (const rejection of await workers.runTask(ORBITS_LANE, 'reloadOrbitalElements', directory)) {
     logger.warn(rejection, 'Cannot load orbital elements; the previous ones stay in use');
   }
   return true;
+}
+
+/** Loads changed elements and predicts tonight's passes, so that no request waits for either. */
+export async function precomputePasses(context: ServerContext): Promise<void> {
+  if (!(await reloadElements(context))) return;
+  const { database, clock, workers, shutdownSignal } = context;
+  const recentCameras = database
+    .select()
+    .from(cameras)
+    .orderBy(desc(cameras.lastSeenAtMs))
+    .limit(MAX_PRECOMPUTED_CAMERA_COUNT)
+    .all();
+  for (const camera of recentCameras) {
+    if (shutdownSignal.aborted) return;
+    const input = { site: siteSchema.parse(camera), timeMs: clock.getTimeMs() };
+    await workers.runTask(ORBITS_LANE, 'precomputeVisiblePasses', input);
+  }
 }
 
 export async function getOverheadSatellites(

@@ -18,6 +18,8 @@ import { formatTimestamp, type Site, type VisiblePass } from '@nightdome/contrac
 /** The faintest moving object that the eye finds under a suburban sky. */
 const MAX_PASS_MAG = 4.5;
 const MAX_PASS_COUNT = 50;
+/** The satellites of one batch share a Sun ephemeris. */
+const BATCH_SIZE = 100;
 const SKY_PATH_STEP_COUNT = 20;
 
 type SunlitPass = PredictedPass & { visibility: PassVisibility };
@@ -42,19 +44,36 @@ function sampleSkyPath(pass: PredictedPass, site: Site): VisiblePass['skyPath'] 
   });
 }
 
-/** The brightest passes that a person at `site` can see during `darkness`, in order of rising. */
+/** `satellites` are ordered by their brightest possible magnitude, so the search can end early. */
+function findBrightestPasses(
+  satellites: readonly Satellite[],
+  site: Site,
+  darkness: TimeInterval,
+): SunlitPass[] {
+  let passes: SunlitPass[] = [];
+  for (let index = 0; index < satellites.length; index += BATCH_SIZE) {
+    const limitingMag = passes.at(MAX_PASS_COUNT - 1)?.visibility.brightestMag ?? MAX_PASS_MAG;
+    const batch = satellites
+      .slice(index, index + BATCH_SIZE)
+      .filter((satellite) => getBrightestPossibleMagnitude(satellite) <= limitingMag);
+    if (batch.length === 0) break;
+    passes = [...passes, ...predictSatellitePasses(batch, site, darkness).filter(isBrightEnough)]
+      .sort((a, b) => a.visibility.brightestMag - b.visibility.brightestMag)
+      .slice(0, MAX_PASS_COUNT);
+  }
+  return passes;
+}
+
+/**
+ * The brightest passes that a person at `site` can see during `darkness`, in order of rising.
+ * `satellites` must be sorted brightest first.
+ */
 export function listVisiblePasses(
   satellites: readonly Satellite[],
   site: Site,
   darkness: TimeInterval,
 ): VisiblePass[] {
-  const candidates = filterByElementAge(satellites, darkness.startMs).filter(
-    (satellite) => getBrightestPossibleMagnitude(satellite) <= MAX_PASS_MAG,
-  );
-  return predictSatellitePasses(candidates, site, darkness)
-    .filter(isBrightEnough)
-    .sort((a, b) => a.visibility.brightestMag - b.visibility.brightestMag)
-    .slice(0, MAX_PASS_COUNT)
+  return findBrightestPasses(filterByElementAge(satellites, darkness.startMs), site, darkness)
     .sort((a, b) => a.startMs - b.startMs)
     .map((pass) => ({
       ...serializePass(pass),

@@ -1,5 +1,11 @@
 import path from 'node:path';
-import { createStreakMatcher, type ObservedStreak, type TimeInterval } from '@nightdome/astronomy';
+import {
+  createStreakMatcher,
+  getTonightInterval,
+  getTwilightTimes,
+  type ObservedStreak,
+  type TimeInterval,
+} from '@nightdome/astronomy';
 import type { SatelliteOverview, Site } from '@nightdome/contracts';
 import { getWorkerSettings } from '../../workers/worker-settings.ts';
 import { CatalogCache } from './catalog-cache.ts';
@@ -38,6 +44,11 @@ function findOverheadSatellites({ site, timeMs }: Viewpoint): OverheadResult {
   };
 }
 
+function precomputeVisiblePasses({ site, timeMs }: Viewpoint): void {
+  const { darkness } = getTwilightTimes(site, getTonightInterval(site, timeMs));
+  if (darkness) catalog.getVisiblePasses(site, darkness);
+}
+
 function buildSatelliteOverview({
   site,
   timeMs,
@@ -67,6 +78,7 @@ function findStreakSatelliteName(input: {
 export const satelliteTasks = {
   reloadOrbitalElements,
   findOverheadSatellites,
+  precomputeVisiblePasses,
   buildSatelliteOverview,
   findStreakSatelliteName,
 };
