@@ -9,11 +9,13 @@ import {
   createRandom,
   type Transient,
 } from '../simulator/index.ts';
+import { getShowerTrackEnd, listShowerFrameTimesMs } from './meteor-shower.ts';
 import { FRAME_INTERVAL_MS, type Scene } from './scenes.ts';
 import { getSceneWeather, getTimeNoise } from './weather.ts';
 
 /** Probabilities per frame. They exceed real rates, so that a developer soon sees each event. */
 const METEOR_PROBABILITY = 0.06;
+const SHOWER_METEOR_PROBABILITY = 0.8;
 const AIRCRAFT_PROBABILITY = 0.008;
 const LIGHTNING_PROBABILITY = 0.2;
 const MIN_STORM_CLOUD_PCT = 72;
@@ -49,6 +51,11 @@ function hasDistantFlash(scene: Scene, frameStartMs: number): boolean {
   );
 }
 
+function isShowerFrame({ site }: Scene, frameStartMs: number): boolean {
+  const year = new Date(frameStartMs).getUTCFullYear();
+  return listShowerFrameTimesMs(site, year).includes(frameStartMs);
+}
+
 function createRandomDirection(random: () => number): HorizontalDirection {
   return { azimuthDeg: 360 * random(), altitudeDeg: 42 + 30 * random() };
 }
@@ -65,6 +72,13 @@ function createFrameEvents(scene: Scene, frameIndex: number): Transient[] {
   if (getSceneWeather(scene, startMs).cloudPct > MIN_STORM_CLOUD_PCT) {
     if (random() > LIGHTNING_PROBABILITY) return [];
     return [createLightning({ startMs, direction: from, hasBolt: random() < 0.4 })];
+  }
+  if (
+    isShowerFrame(scene, frameIndex * FRAME_INTERVAL_MS) &&
+    random() < SHOWER_METEOR_PROBABILITY
+  ) {
+    const to = getShowerTrackEnd(scene.site, startMs, from, 12 + 8 * random());
+    return [createMeteor({ startMs, from, to })];
   }
   if (random() < METEOR_PROBABILITY) {
     const to = {

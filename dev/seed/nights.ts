@@ -1,15 +1,17 @@
 import { setTimeout } from 'node:timers/promises';
-import { getNightInterval, getTwilightTimes, type TimeInterval } from '@nightdome/astronomy';
+import { getNightInterval, getTwilightTimes } from '@nightdome/astronomy';
 import { DAY_MS, MINUTE_MS } from '@nightdome/contracts';
-import { range } from 'd3-array';
-import { and, between, eq, gt } from 'drizzle-orm';
+import { difference, range } from 'd3-array';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { images } from '../../services/api/src/modules/images/tables.ts';
 import { scheduleBuild } from '../../services/api/src/modules/nights/build-products-job.ts';
 import { hasPendingImages } from '../../services/api/src/modules/nights/night-queries.ts';
 import { nights } from '../../services/api/src/modules/nights/tables.ts';
 import type { DevContext, SeededCamera } from '../dev-context.ts';
 import { ingestSceneFrame } from '../scenes/capture-scene.ts';
+import { listShowerFrameTimesMs } from '../scenes/meteor-shower.ts';
 
+export const HISTORY_YEAR_COUNT = 3;
 /** Minutes between frames for the current night and each earlier one. Rendering is the cost. */
 const FIRST_CAMERA_SPACINGS_MINUTES = [3, 2, 4, 4];
 const OTHER_CAMERA_SPACINGS_MINUTES = [6, 6];
@@ -31,19 +33,6 @@ export function getRenderedHistoryStartMs(
   return getNightInterval(row, nowMs - maxAgeNights * DAY_MS).startMs;
 }
 
-function listFrameTimesMs(
-  { server }: DevContext,
-  cameraId: string,
-  { startMs, endMs }: TimeInterval,
-): number[] {
-  return server.context.database
-    .select({ takenAtMs: images.takenAtMs })
-    .from(images)
-    .where(and(eq(images.cameraId, cameraId), between(images.takenAtMs, startMs, endMs)))
-    .all()
-    .map(({ takenAtMs }) => takenAtMs);
-}
-
 /** The server limits previews, so one that was built during seeding would stay incomplete. */
 async function buildCurrentNight(
   { server: { context }, signal }: DevContext,
@@ -62,6 +51,23 @@ async function buildCurrentNight(
   scheduleBuild(context, night, nowMs, 'normal');
 }
 
+async function ingestMissingFrames(
+  dev: DevContext,
+  camera: SeededCamera,
+  startTimesMs: number[],
+): Promise<void> {
+  const existingTimesMs = dev.server.context.database
+    .select({ takenAtMs: images.takenAtMs })
+    .from(images)
+    .where(and(eq(images.cameraId, camera.row.id), inArray(images.takenAtMs, startTimesMs)))
+    .all()
+    .map(({ takenAtMs }) => takenAtMs);
+  for (const startMs of difference(startTimesMs, existingTimesMs)) {
+    dev.signal.throwIfAborted();
+    await ingestSceneFrame(dev, camera, startMs);
+  }
+}
+
 async function seedNight(
   dev: DevContext,
   camera: SeededCamera,
@@ -72,21 +78,25 @@ async function seedNight(
   const night = getNightInterval(camera.row, nowMs - ageNights * DAY_MS);
   const { darkness } = getTwilightTimes(camera.row, night);
   if (!darkness) return;
-  const interval = { ...darkness, endMs: Math.min(darkness.endMs, nowMs - LIVE_MARGIN_MS) };
-  const existingTimesMs = new Set(listFrameTimesMs(dev, camera.row.id, interval));
-  const firstStartMs = Math.ceil(interval.startMs / spacingMs) * spacingMs;
-  for (const startMs of range(firstStartMs, interval.endMs, spacingMs)) {
-    dev.signal.throwIfAborted();
-    if (!existingTimesMs.has(startMs)) await ingestSceneFrame(dev, camera, startMs);
-  }
+  const firstStartMs = Math.ceil(darkness.startMs / spacingMs) * spacingMs;
+  const endMs = Math.min(darkness.endMs, nowMs - LIVE_MARGIN_MS);
+  await ingestMissingFrames(dev, camera, range(firstStartMs, endMs, spacingMs));
 }
 
-/** Renders each camera's recent nights, newest first, and passes them through the real ingest path. */
+/** One meteor shower in each past year that has readings, for the yearly statistics. */
+async function seedShowers(dev: DevContext, camera: SeededCamera): Promise<void> {
+  const currentYear = new Date(dev.server.context.clock.getTimeMs()).getUTCFullYear();
+  for (const year of range(currentYear - HISTORY_YEAR_COUNT, currentYear).reverse())
+    await ingestMissingFrames(dev, camera, listShowerFrameTimesMs(camera.scene.site, year));
+}
+
+/** Renders each camera's past nights, newest first, and passes them through the real ingest path. */
 export async function seedNights(dev: DevContext, cameras: SeededCamera[]): Promise<void> {
   for (const [cameraIndex, camera] of cameras.entries()) {
     for (const [ageNights, minutes] of getSpacingsMinutes(cameraIndex).entries()) {
       await seedNight(dev, camera, ageNights, minutes * MINUTE_MS);
       if (ageNights === 0) await buildCurrentNight(dev, camera.row.id);
     }
+    await seedShowers(dev, camera);
   }
 }

@@ -11,10 +11,10 @@ import { matchHours } from '../../services/api/src/modules/readings/reading-quer
 import { createReadingRecorder } from '../../services/api/src/modules/readings/reading-recorder.ts';
 import { hourlyRollups } from '../../services/api/src/modules/readings/tables.ts';
 import type { DevContext, SeededCamera } from '../dev-context.ts';
-import { getRenderedHistoryStartMs } from './nights.ts';
+import { getRenderedHistoryStartMs, HISTORY_YEAR_COUNT } from './nights.ts';
 import { generateSceneReadings } from './scene-readings.ts';
 
-const HISTORY_MS = 3 * 365 * DAY_MS;
+const HISTORY_MS = HISTORY_YEAR_COUNT * 365 * DAY_MS;
 const DENSE_HISTORY_MS = 4 * DAY_MS;
 const DENSE_SPACING_MS = 5 * MINUTE_MS;
 
