@@ -1,20 +1,34 @@
 import { DAY_MS, formatTimestamp, HOUR_MS, type PushMessage } from '@nightdome/contracts';
-import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lt, ne, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context.ts';
 import { LongPollHub } from '../../http/long-poll.ts';
 import type { ServerModule } from '../../server-module.ts';
 import { cameras } from '../cameras/tables.ts';
+import { events } from '../events/tables.ts';
 import { getPreferences, updatePreferences } from './preferences.ts';
 import { sendEmailJob } from './send-email-job.ts';
 import { notifications } from './tables.ts';
 import { createOfflineCheck, listenForSkyEvents } from './triggers.ts';
 
+/** Omits a message that is no longer true: its camera is back, or its event was corrected. */
 function listMessages({ database }: ServerContext, userId: string, afterId: number): PushMessage[] {
   return database
     .select({ notification: notifications, cameraName: cameras.name })
     .from(notifications)
     .innerJoin(cameras, eq(cameras.id, notifications.cameraId))
-    .where(and(eq(notifications.userId, userId), gt(notifications.id, afterId)))
+    .leftJoin(events, eq(events.id, notifications.subjectId))
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        gt(notifications.id, afterId),
+        or(ne(notifications.type, 'cameraOffline'), eq(cameras.lastSeenAtMs, notifications.atMs)),
+        or(
+          isNull(events.id),
+          eq(notifications.type, 'fireball'),
+          and(eq(events.type, notifications.type), eq(events.isDismissed, false)),
+        ),
+      ),
+    )
     .orderBy(desc(notifications.id))
     .all()
     .map(({ notification, cameraName }) => ({

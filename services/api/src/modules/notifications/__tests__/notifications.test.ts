@@ -85,6 +85,21 @@ it('answers a waiting device with only what it has not received', async () => {
   expect(await pendingTypes).toEqual(['fireball']);
 });
 
+it('withdraws missed messages once the camera is back or the event is corrected', async () => {
+  await setPreferences(ALL_TYPES);
+  markSeen(camera);
+  await server.advanceTime(61 * MINUTE_MS);
+  for (const type of ['meteor', 'aurora']) await recordDetection(type);
+  expect(await listMessageTypes()).toEqual(['aurora', 'meteor', 'cameraOffline']);
+
+  markSeen(camera);
+  for (const { id, type } of (await owner.client.get('/events')).body.items) {
+    const changes = type === 'meteor' ? { type: 'aircraft' } : { isDismissed: true };
+    await owner.client.patch(`/events/${id}`).send(changes).expect(200);
+  }
+  expect(await listMessageTypes()).toEqual([]);
+});
+
 it('emails the local time and a link to the event', async () => {
   await setPreferences({ meteor: true, byEmail: true });
   await recordDetection('meteor');
