@@ -13,6 +13,7 @@ export function useApiMutation<Name extends RouteName>(
 ): UseMutationResult<ApiOutput<Name>, Error, ApiInput<Name>> {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: [name],
     mutationFn: (input: ApiInput<Name>) => callApi(name, input),
     onSuccess: () =>
       Promise.all(

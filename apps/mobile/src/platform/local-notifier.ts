@@ -10,7 +10,9 @@ export interface LocalNotification {
 
 export interface LocalNotifier {
   /** Resolves whether the device may show notifications. */
-  requestPermission(): Promise<boolean>;
+  hasPermission(): Promise<boolean>;
+  /** The system prompts only if the user has not refused before. */
+  requestPermission(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
   /** Also reports a press that launched the app. Returns the function that removes `handler`. */
   onPress(handler: (message: PushMessage) => void): () => void;

@@ -6,7 +6,10 @@ let pressHandler: ((message: PushMessage) => void) | null = null;
 /** Desktop browsers only; a phone's browser rejects the Notification constructor. */
 export const browserLocalNotifier: LocalNotifier = {
   async requestPermission() {
-    return 'Notification' in window && (await Notification.requestPermission()) === 'granted';
+    if ('Notification' in window) await Notification.requestPermission();
+  },
+  async hasPermission() {
+    return 'Notification' in window && Notification.permission === 'granted';
   },
   async showNotification({ title, body, message }) {
     // The tag merges the copies that several open tabs would show.

@@ -35,7 +35,10 @@ if (Platform.OS === 'android') {
 
 export const nativeLocalNotifier: LocalNotifier = {
   async requestPermission() {
-    const { authorizationStatus } = await notifee.requestPermission();
+    await notifee.requestPermission();
+  },
+  async hasPermission() {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   },
   async showNotification({ title, body, categoryName, message }) {

@@ -6,6 +6,7 @@ import { ErrorNotice } from '../../components/ErrorNotice.tsx';
 import { Group } from '../../components/Group.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useIsOffline } from '../../hooks/useIsOffline.ts';
+import { usePendingBody } from '../../hooks/usePendingBody.ts';
 import { resolveServerUrl } from '../../services/api-client.ts';
 import { useCameraUpdate } from './useCameraUpdate.ts';
 
@@ -19,7 +20,7 @@ export function SharingGroup({ camera }: { camera: Camera }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const update = useCameraUpdate();
-  const values = { ...camera, ...(update.isPending && update.variables.body) };
+  const values = { ...camera, ...usePendingBody('updateCamera', camera.id) };
   return (
     <>
       <Group title={t('cameraSettings.sharing.title')} footer={t('cameraSettings.sharing.footer')}>

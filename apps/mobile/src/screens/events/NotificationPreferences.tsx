@@ -1,5 +1,6 @@
 import { type NotificationType, notificationTypeSchema } from '@nightdome/contracts';
-import { type ReactNode, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/ErrorNotice.tsx';
 import { Group } from '../../components/Group.tsx';
@@ -8,6 +9,7 @@ import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { useApiMutation } from '../../hooks/useApiMutation.ts';
 import { useApiQuery } from '../../hooks/useApiQuery.ts';
 import { useIsOffline } from '../../hooks/useIsOffline.ts';
+import { usePendingBody } from '../../hooks/usePendingBody.ts';
 import { usePlatform } from '../../platform/usePlatform.ts';
 import { EVENT_ICONS } from './event-appearance.ts';
 
@@ -16,18 +18,29 @@ const ICONS = { ...EVENT_ICONS, cameraOffline: 'camera-off-outline' } as const;
 export function NotificationPreferences(): ReactNode {
   const { t } = useTranslation();
   const { localNotifier } = usePlatform();
-  const [isBlocked, setIsBlocked] = useState(false);
+  // The preferences belong to the account, so a device may never have been asked for permission.
+  const permission = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: localNotifier.hasPermission,
+    staleTime: 0,
+    meta: { isPersisted: false },
+  });
   const saved = useApiQuery('getNotificationPreferences', {});
   const update = useApiMutation('updateNotificationPreferences', {
     invalidates: ['getNotificationPreferences', 'getAccount'],
   });
-  const preferences = { ...saved.data, ...(update.isPending && update.variables.body) };
+  const preferences = { ...saved.data, ...usePendingBody('updateNotificationPreferences') };
   const isOffline = useIsOffline();
   const isDisabled = isOffline || !saved.data;
+  const isSubscribed = notificationTypeSchema.options.some((type) => preferences[type]);
+
+  function requestPermission(): void {
+    void localNotifier.requestPermission().then(() => permission.refetch());
+  }
 
   function toggleType(type: NotificationType, isOn: boolean): void {
     update.mutate({ body: { [type]: isOn } });
-    if (isOn) void localNotifier.requestPermission().then((isGranted) => setIsBlocked(!isGranted));
+    if (isOn) requestPermission();
   }
 
   return (
@@ -53,12 +66,13 @@ export function NotificationPreferences(): ReactNode {
           onValueChange={(byEmail) => update.mutate({ body: { byEmail } })}
         />
       </Group>
-      {isBlocked && (
+      {isSubscribed && permission.data === false && (
         <Notice
           tone="warning"
           icon="bell-off-outline"
           title={t('notifications.blockedTitle')}
           message={t('notifications.blockedMessage')}
+          action={{ label: t('notifications.allow'), onPress: requestPermission }}
         />
       )}
       {!isOffline && <ErrorNotice error={saved.error} onRetry={saved.refetch} />}
