@@ -137,12 +137,53 @@ test('three rendered meteors are counted, and two satellites are named instead',
   await meteorRows.first().click();
   await page.getByRole('button', { name: /^Dismiss/ }).click();
   await expect(page.getByRole('button', { name: 'Restore' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Meteor (dismissed)' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('1 meteor', { exact: true })).toBeVisible();
 
   await setOffline(page);
   await expect(page.getByText('You are offline')).toBeVisible();
   await expect(meteorRows).toHaveCount(1);
+
+  await setOffline(page, false);
+  await page.goto('/app/sky-view');
+  const skyViewRow = page.getByRole('button', { name: /^Meteor .*° high/ });
+  const altitudeDeg = parseInt(await skyViewRow.getByText(/° high/).innerText());
+  await skyViewRow.click();
+  await expect(page.getByText(`${altitudeDeg}° above the horizon`)).toBeVisible();
+  await setOffline(page);
+  await expect(correctButton).toBeDisabled();
+});
+
+test('switches keep their positions while several saves are pending', async ({
+  signedInPage: page,
+}) => {
+  await page.route('**/account/notifications', (route) =>
+    route.request().method() === 'PATCH' ? undefined : route.continue(),
+  );
+  await page.goto('/app/settings');
+  const switches = ['Meteors', 'Aurora'].map((name) => page.getByRole('switch', { name }));
+  for (const control of switches) await control.click();
+  for (const control of switches.toReversed()) await expect(control).toBeChecked();
+});
+
+test('a device that was never asked can allow the notifications of its account', async ({
+  signedInPage: page,
+  user,
+}) => {
+  await page.request.patch('/account/notifications', {
+    headers: { authorization: `Bearer ${user.token}` },
+    data: { meteor: true },
+  });
+  await page.addInitScript(() => {
+    window.Notification = {
+      permission: 'default',
+      requestPermission: async () => (window.Notification.permission = 'granted'),
+    };
+  });
+  await page.goto('/app/settings');
+  await page.getByRole('button', { name: 'Allow notifications' }).click();
+  await expect(page.getByText('This device does not show notifications')).toBeHidden();
 });
 
 test('an opted-in owner gets one notification for two meteors, and it opens the event', async ({
@@ -155,6 +196,7 @@ test('an opted-in owner gets one notification for two meteors, and it opens the 
   await page.addInitScript(() => {
     window.shownNotifications = [];
     window.Notification = class {
+      static permission = 'granted';
       static requestPermission = async () => 'granted';
       constructor(title) {
         window.shownNotifications.push(Object.assign(this, { title }));

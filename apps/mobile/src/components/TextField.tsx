@@ -51,7 +51,11 @@ export function TextField({
           ]}
           {...inputProps}
         />
-        {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
+        {suffix !== undefined && (
+          <Text color="textSecondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
       </Stack>
       {error !== undefined && (
         <Text role="alert" variant="caption" color="danger">
@@ -80,6 +84,8 @@ const useStyles = createStyles(({ colors }) => ({
     // Safari on iOS zooms into an input with a smaller font.
     fontSize: 16,
   },
+  // Aligns the inputs of a form whose units differ in length.
+  suffix: { minWidth: 24 },
   invalid: { borderColor: colors.tones.danger.foreground },
   readOnly: { color: colors.textSecondary },
 }));

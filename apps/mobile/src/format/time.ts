@@ -61,8 +61,14 @@ export function formatDate(time: Instant, rules: LocalTimeRules): string {
   return formatLocalTime(time, rules, 'd MMM yyyy');
 }
 
-export function formatDateTime(time: Instant, rules: LocalTimeRules): string {
-  return formatLocalTime(time, rules, 'd MMM, HH:mm');
+/** Includes the year when it is not that of `nowMs`. */
+export function formatDateTime(
+  time: Instant,
+  rules: LocalTimeRules,
+  nowMs: number = Date.now(),
+): string {
+  const isCurrentYear = formatLocalTime(time, rules, 'y') === formatLocalTime(nowMs, rules, 'y');
+  return formatLocalTime(time, rules, isCurrentYear ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
 }
 
 export function formatUtcOffset(time: Instant, rules: LocalTimeRules): string {

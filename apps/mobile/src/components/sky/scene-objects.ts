@@ -1,4 +1,5 @@
 import {
+  addVectors,
   applyRefraction,
   convertHorizontalToEnu,
   createSkyTransform,
@@ -6,6 +7,7 @@ import {
   getBodyDirection,
   getCatalogStars,
   getConstellations,
+  normalizeVector,
   observePath,
   type SkyTransform,
   SOLAR_SYSTEM_BODIES,
@@ -111,6 +113,7 @@ export function listMeteors(events: SkyEvent[]): MeteorObject[] {
     if (type !== 'meteor' || track.length < 2) return [];
     const trail = [track[0], track[track.length - 1]].map(convertHorizontalToEnu);
     const name = t(fireballId === null ? 'skyView.kinds.meteor' : 'skyView.kinds.fireball');
-    return { kind: 'meteor', id, name, direction: trail[1], trail, event };
+    const direction = normalizeVector(addVectors(trail[0], trail[1]));
+    return { kind: 'meteor', id, name, direction, trail, event };
   });
 }

@@ -10,6 +10,7 @@ import {
 } from '../quantities.ts';
 import {
   formatAge,
+  formatDateTime,
   formatDuration,
   formatExposure,
   formatNightDate,
@@ -27,6 +28,14 @@ const NEWFOUNDLAND_RULES = {
 };
 
 describe('time', () => {
+  it("adds the year to a date outside the camera's current year", () => {
+    const nowMs = Date.parse('2027-01-08T12:00:00Z');
+    expect(formatDateTime('2027-01-01T02:29:00Z', NEWFOUNDLAND_RULES, nowMs)).toBe(
+      '31 Dec 2026, 23:59',
+    );
+    expect(formatDateTime('2027-01-01T02:30:00Z', NEWFOUNDLAND_RULES, nowMs)).toBe('1 Jan, 00:00');
+  });
+
   it('follows the camera across a daylight saving change', () => {
     expect(formatTime('2026-03-08T05:29:00Z', NEWFOUNDLAND_RULES)).toBe('01:59');
     expect(formatTime('2026-03-08T05:30:00Z', NEWFOUNDLAND_RULES)).toBe('03:00');

@@ -40,7 +40,7 @@ export const addCamera = {
     title: 'Set up indi-allsky',
     onceTitle: 'The key is shown only once',
     onceMessage: 'Enter it in indi-allsky before you leave this page.',
-    valuesGroup: 'In Config, on the SyncAPI tab',
+    valuesGroup: 'In indi-allsky’s Config, on the SyncAPI tab',
     url: 'URL',
     user: 'Username',
     key: 'API Key',

@@ -45,6 +45,7 @@ export const cameraSettings = {
     caption: 'The address, username and key for indi-allsky',
     replace: 'Create a new key',
     replaceCaption: 'The current key cannot be shown again',
+    offline: 'Creating a new key needs a connection.',
     confirmTitle: 'Replace the key?',
     confirmMessage:
       'Uploads stop until you enter the new key in indi-allsky. The camera keeps its history.',

@@ -1,6 +1,7 @@
 export const events = {
   title: 'Events',
   detailTitle: 'Event',
+  dismissedTitle: '{{title}} (dismissed)',
   types: {
     meteor: 'Meteor',
     fireball: 'Fireball',
@@ -32,6 +33,8 @@ export const events = {
     message: 'Meteors, aurora and lightning appear here by themselves as the camera finds them.',
     filteredTitle: 'None so far',
     filteredMessage: 'Choose another type to see what the camera caught.',
+    dismissedTitle: 'Nothing dismissed',
+    dismissedMessage: 'Events that you dismiss are kept here, so you can restore them.',
     networkMessage:
       'Fireballs are measured together with other cameras. Join the network in Camera settings.',
   },
@@ -56,7 +59,7 @@ export const events = {
     missing: 'The camera has not uploaded the whole frame yet.',
   },
   openFireball: 'Path and height',
-  openFireballCaption: 'Measured with other cameras in the network',
+  openFireballCaption: 'Known once another network camera reports it',
   review: {
     title: 'Not right?',
     correct: 'Change the type',

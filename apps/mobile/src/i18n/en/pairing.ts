@@ -2,6 +2,7 @@ export const pairing = {
   title: 'Pair camera',
   changeWifi: 'Change Wi-Fi',
   finishPairing: 'Finish pairing',
+  offline: 'Pairing starts on the server, so connect to the internet first.',
   stepCount: 'Step {{step}} of 3',
   scan: {
     instruction: 'Point your phone at the label of the camera.',

@@ -5,6 +5,7 @@ import { CameraGuard } from '../../components/CameraGuard.tsx';
 import { Dialog } from '../../components/Dialog.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { ErrorNotice } from '../../components/ErrorNotice.tsx';
+import { OfflineNotice } from '../../components/OfflineNotice.tsx';
 import { Row } from '../../components/Row.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useIsOffline } from '../../hooks/useIsOffline.ts';
@@ -34,6 +35,7 @@ function UploadSettings({ camera: { id, apiUser } }: { camera: Camera }): ReactN
 
   return (
     <>
+      <OfflineNotice message={t('offline')} />
       <UploadValues
         cameraId={id}
         apiUser={apiUser}

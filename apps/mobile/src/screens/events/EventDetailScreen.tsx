@@ -8,6 +8,7 @@ import { useApiQuery } from '../../hooks/useApiQuery.ts';
 import { useCameras } from '../../hooks/useCameras.ts';
 import type { RootScreenProps } from '../../navigation/types.ts';
 import { ShareButton } from '../gallery/ShareButton.tsx';
+import { getEventKind } from './event-appearance.ts';
 import { EventDetails } from './EventDetails.tsx';
 
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): ReactNode {
@@ -16,9 +17,10 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): Re
   const event = query.data;
   const camera = useCameras().data?.items.find(({ id }) => id === event?.cameraId);
   const rules = camera ?? UTC_RULES;
+  const title = t(event ? `events.types.${getEventKind(event)}` : 'events.detailTitle');
   return (
     <Screen
-      title={t(event ? `events.types.${event.type}` : 'events.detailTitle')}
+      title={event?.isDismissed ? t('events.dismissedTitle', { title }) : title}
       subtitle={event && camera && `${camera.name} · ${formatDate(event.at, camera)}`}
       actions={
         event && (

@@ -8,6 +8,7 @@ import { Group } from '../../components/Group.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { Row } from '../../components/Row.tsx';
 import { useApiMutation } from '../../hooks/useApiMutation.ts';
+import { useIsOffline } from '../../hooks/useIsOffline.ts';
 import type { ApiInput } from '../../services/api-client.ts';
 import { EVENT_ICONS, EVENT_TONES } from './event-appearance.ts';
 
@@ -25,6 +26,8 @@ export function EventReview({ event }: { event: SkyEvent }): ReactNode {
       'getAccountFireball',
     ],
   });
+  const isOffline = useIsOffline();
+  const isDisabled = isOffline || update.isPending;
 
   function saveChanges(body: ApiInput<'updateEvent'>['body']): void {
     setIsChoosingType(false);
@@ -40,10 +43,14 @@ export function EventReview({ event }: { event: SkyEvent }): ReactNode {
           icon="eye-off-outline"
           title={t('events.review.dismissedTitle')}
           message={t('events.review.dismissedMessage')}
-          action={{
-            label: t('events.review.restore'),
-            onPress: () => saveChanges({ isDismissed: false }),
-          }}
+          action={
+            isOffline
+              ? undefined
+              : {
+                  label: t('events.review.restore'),
+                  onPress: () => saveChanges({ isDismissed: false }),
+                }
+          }
         />
       ) : (
         <Group title={t('events.review.title')}>
@@ -51,7 +58,7 @@ export function EventReview({ event }: { event: SkyEvent }): ReactNode {
             icon="tag-edit-outline"
             title={t('events.review.correct')}
             value={t(`events.types.${event.type}`)}
-            isDisabled={update.isPending}
+            isDisabled={isDisabled}
             onPress={() => setIsChoosingType(true)}
           />
           <Row
@@ -59,7 +66,7 @@ export function EventReview({ event }: { event: SkyEvent }): ReactNode {
             tone="neutral"
             title={t('events.review.dismiss')}
             caption={t('events.review.dismissCaption')}
-            isDisabled={update.isPending}
+            isDisabled={isDisabled}
             onPress={() => saveChanges({ isDismissed: true })}
           />
         </Group>

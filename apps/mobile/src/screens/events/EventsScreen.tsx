@@ -22,10 +22,20 @@ function NoEventsState({ camera, filter }: { camera: Camera; filter: EventFilter
   const { t } = useTranslation(undefined, { keyPrefix: 'events.empty' });
   if (filter === 'all')
     return <EmptyState icon={EVENT_ICONS.meteor} title={t('title')} message={t('message')} />;
+  if (filter === 'dismissed') {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t('dismissedTitle')}
+        message={t('dismissedMessage')}
+      />
+    );
+  }
   const needsNetwork = filter === 'fireball' && !camera.inNetwork;
   return (
     <EmptyState
-      icon={filter === 'dismissed' ? 'eye-off-outline' : EVENT_ICONS[filter]}
+      icon={EVENT_ICONS[filter]}
       tone="neutral"
       title={t('filteredTitle')}
       message={t(needsNetwork ? 'networkMessage' : 'filteredMessage')}

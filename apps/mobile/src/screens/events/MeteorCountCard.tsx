@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { Pill } from '../../components/Pill.tsx';
+import { Skeleton } from '../../components/Skeleton.tsx';
 import { Stack } from '../../components/Stack.tsx';
 import { Text } from '../../components/Text.tsx';
 import { formatNumber } from '../../format/quantities.ts';
@@ -11,13 +12,17 @@ import { formatNightDate } from '../../format/time.ts';
 import { useApiQuery } from '../../hooks/useApiQuery.ts';
 import { EVENT_ICONS } from './event-appearance.ts';
 
+/** Reserved while loading, so that the filters below do not move under the user's finger. */
+const CARD_HEIGHT = 122;
+
 export function MeteorCountCard({ cameraId }: { cameraId: string }): ReactNode {
   const { t } = useTranslation();
-  const { data } = useApiQuery(
+  const { data, isPending } = useApiQuery(
     'getEventSummary',
     { params: { id: cameraId } },
     { pollIntervalMs: MINUTE_MS },
   );
+  if (isPending) return <Skeleton height={CARD_HEIGHT} />;
   if (!data?.latestNight) return null;
   const { date, counts } = data.latestNight;
   const overflightCount = counts.satellite + counts.aircraft;

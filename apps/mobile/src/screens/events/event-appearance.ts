@@ -44,6 +44,7 @@ export function summarizeEvent(event: SkyEvent): string {
     return objectName ? t('events.identified', { name: objectName }) : t('events.notIdentified');
   }
   if (type === 'aurora') return formatDuration(getEventSpanMs(event));
+  if (type === 'lightning') return '';
   return [showerName, magnitude !== null && formatEventMagnitude(magnitude)]
     .filter(Boolean)
     .join(' · ');

@@ -7,14 +7,14 @@ import {
 import { radii, spacing } from '@nightdome/design-tokens';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CachedImage } from '../../components/CachedImage.tsx';
 import { Text } from '../../components/Text.tsx';
 import { formatTime, formatTimeWithSeconds } from '../../format/time.ts';
 import { useElementSize } from '../../hooks/useElementSize.ts';
 import { createStyles } from '../../theme/create-styles.ts';
-import { useTheme } from '../../theme/useTheme.ts';
 import { SeekSurface } from '../../components/SeekSurface.tsx';
+import { EventMarkers } from './EventMarkers.tsx';
 import {
   findFrameIndex,
   getAxisFraction,
@@ -23,7 +23,6 @@ import {
   getTickTimesMs,
 } from './time-axis.ts';
 
-const MARKER_SIZE = 8;
 /** At a font scale of 1. */
 const LABEL_WIDTH = 52;
 const LABEL_HEIGHT = 18;
@@ -36,34 +35,6 @@ interface KeogramAxisProps {
   timeMs: number;
   onSeek: (timeMs: number) => void;
 }
-
-function getAxisPosition(timeline: NightTimeline, timeMs: number): DimensionValue {
-  return `${100 * getAxisFraction(timeline, timeMs)}%`;
-}
-
-const EventMarkers = memo(function EventMarkers({
-  timeline,
-  eventMarks,
-}: Pick<KeogramAxisProps, 'timeline' | 'eventMarks'>) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <View style={styles.markers}>
-      {eventMarks.map(({ id, type, frameTakenAt }) => (
-        <View
-          key={id}
-          style={[
-            styles.marker,
-            {
-              left: getAxisPosition(timeline, Date.parse(frameTakenAt)),
-              backgroundColor: colors.event[type].foreground,
-            },
-          ]}
-        />
-      ))}
-    </View>
-  );
-});
 
 const TimeLabels = memo(function TimeLabels({
   timeline,
@@ -104,12 +75,13 @@ export function KeogramAxis({
 }: KeogramAxisProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fraction = getAxisFraction(timeline, timeMs);
   return (
     <View>
       {eventMarks.length > 0 && <EventMarkers timeline={timeline} eventMarks={eventMarks} />}
       <SeekSurface
         label={t('nights.timeAxis')}
-        fraction={getAxisFraction(timeline, timeMs)}
+        fraction={fraction}
         valueText={formatTimeWithSeconds(timeMs, rules)}
         onSeek={(fraction) => onSeek(getAxisTimeMs(timeline, fraction))}
         onStep={(direction) =>
@@ -117,7 +89,7 @@ export function KeogramAxis({
         }
       >
         <CachedImage url={keogramUrl} label={null} style={styles.keogram} />
-        <View style={[styles.cursor, { left: getAxisPosition(timeline, timeMs) }]} />
+        <View style={[styles.cursor, { left: `${100 * fraction}%` }]} />
       </SeekSurface>
       <TimeLabels timeline={timeline} rules={rules} />
     </View>
@@ -140,14 +112,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.media.background,
     backgroundColor: colors.media.text,
-  },
-  markers: { height: MARKER_SIZE + spacing.xs },
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: radii.pill,
   },
   label: { position: 'absolute', alignItems: 'center' },
   tick: { width: 1, height: spacing.xs, backgroundColor: colors.chart.axis },

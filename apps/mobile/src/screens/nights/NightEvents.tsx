@@ -3,9 +3,9 @@ import { spacing } from '@nightdome/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { ErrorNotice } from '../../components/ErrorNotice.tsx';
+import { LoadMoreButton } from '../../components/LoadMoreButton.tsx';
 import { Skeleton } from '../../components/Skeleton.tsx';
 import { Stack } from '../../components/Stack.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -35,14 +35,7 @@ export function NightEvents({ nightId, camera }: { nightId: string; camera: Came
       {events?.map((event) => (
         <EventRow key={event.id} event={event} rules={camera} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('common.loadMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <LoadMoreButton query={query} />}
     </Stack>
   );
 }

@@ -26,7 +26,7 @@ export function NightProducts({ night }: { night: Night }): ReactNode {
       id: 'keogram',
       title: t('nights.keogram'),
       url: night.keogramUrl,
-      thumbUrl: night.keogramUrl,
+      thumbUrl: night.keogramThumbUrl,
     },
   ].flatMap(({ id, title, url, thumbUrl }): ViewerItem[] =>
     url && thumbUrl

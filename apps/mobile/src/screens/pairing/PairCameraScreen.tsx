@@ -1,6 +1,7 @@
 import type { PairingLabel } from '@nightdome/contracts';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../components/OfflineNotice.tsx';
 import { QueryView } from '../../components/QueryView.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { useCameras } from '../../hooks/useCameras.ts';
@@ -32,11 +33,14 @@ export function PairCameraScreen({ route }: RootScreenProps<'PairCamera'>): Reac
     />
   ) : (
     <Screen title={title} subtitle={t('pairing.stepCount', { step: 1 })}>
-      <QueryView query={cameras}>
-        {() => (
+      {cameras.data ? (
+        <>
+          <OfflineNotice message={t('pairing.offline')} />
           <LabelStep expectedDeviceId={requestedCamera?.deviceId ?? null} onLabel={setLabel} />
-        )}
-      </QueryView>
+        </>
+      ) : (
+        <QueryView query={cameras}>{() => null}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export const OverflightLayer = memo(function OverflightLayer({
   return groups(objects, ({ kind, isEclipsed }) => `${kind} ${isEclipsed}`).map(
     ([key, members]) => {
       const [{ kind, isEclipsed }] = members;
-      const opacity = isEclipsed ? 0.4 : 1;
+      const opacity = isEclipsed ? 0.8 : 1;
       return (
         <Fragment key={key}>
           <Path
