@@ -1,6 +1,6 @@
 import { ApiError } from '@nightdome/contracts';
 import { eq, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context.ts';
+import type { ServerContext, StorageContext } from '../../context.ts';
 import { definePreparedQuery, defineRowQueries } from '../../database/prepared-queries.ts';
 import { hashToken } from '../../security/secrets.ts';
 import type { UserRow } from '../accounts/tables.ts';
@@ -22,12 +22,12 @@ function createNotFoundError(): ApiError {
 }
 
 /** Null when the camera does not exist or is being deleted. */
-export function findActiveCamera({ database }: ServerContext, cameraId: string): CameraRow | null {
+export function findActiveCamera({ database }: StorageContext, cameraId: string): CameraRow | null {
   const camera = cameraRows.findRow(database, cameraId);
   return camera?.ownerId ? camera : null;
 }
 
-export function getActiveCamera(context: ServerContext, cameraId: string): CameraRow {
+export function getActiveCamera(context: StorageContext, cameraId: string): CameraRow {
   const camera = findActiveCamera(context, cameraId);
   if (!camera) throw createNotFoundError();
   return camera;
@@ -54,7 +54,7 @@ export function findCameraByDeviceToken(
 
 /** Writes `changes` without emitting `cameraUpdated`. */
 export function updateCameraRow(
-  { database }: ServerContext,
+  { database }: StorageContext,
   cameraId: string,
   changes: Partial<CameraRow>,
 ): CameraRow {
