@@ -75,10 +75,6 @@ export interface Palette {
   accent: string;
   onAccent: string;
   tones: Record<Tone, ToneColors>;
-  event: Record<
-    'meteor' | 'fireball' | 'aurora' | 'lightning' | 'satellite' | 'aircraft',
-    ToneColors
-  >;
   chart: ChartColors;
   sky: SkyColors;
   media: MediaColors;

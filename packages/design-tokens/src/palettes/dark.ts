@@ -1,5 +1,5 @@
 import type { Palette } from '../palette.ts';
-import { createEventColors, mediaColors, skyColors } from './shared.ts';
+import { mediaColors, skyColors } from './shared.ts';
 
 const tones: Palette['tones'] = {
   neutral: { foreground: '#AEBBCD', background: '#212C3E' },
@@ -26,7 +26,6 @@ export const darkPalette: Palette = {
   accent: '#74B9FF',
   onAccent: '#06182E',
   tones,
-  event: createEventColors(tones),
   chart: {
     series: ['#74B9FF', '#F5A962', '#5AD4B6', '#BBA9FF'],
     grid: '#223047',

@@ -1,5 +1,5 @@
 import type { Palette } from '../palette.ts';
-import { createEventColors, mediaColors, skyColors } from './shared.ts';
+import { mediaColors, skyColors } from './shared.ts';
 
 const tones: Palette['tones'] = {
   neutral: { foreground: '#515A67', background: '#EAF0F6' },
@@ -26,7 +26,6 @@ export const lightPalette: Palette = {
   accent: '#0F68BD',
   onAccent: '#FFFFFF',
   tones,
-  event: createEventColors(tones),
   chart: {
     series: ['#1677D2', '#C4620A', '#12866F', '#7257D6'],
     grid: '#DDE8F4',

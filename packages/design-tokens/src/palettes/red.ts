@@ -1,5 +1,4 @@
 import type { Palette } from '../palette.ts';
-import { createEventColors } from './shared.ts';
 
 const BLACK = '#000000';
 const FULL_RED = '#FF0000';
@@ -39,7 +38,6 @@ export const redPalette: Palette = {
   accent: TEXT_RED,
   onAccent: BLACK,
   tones,
-  event: createEventColors(tones),
   chart: {
     series: [FULL_RED, GRAPHIC_RED, TEXT_RED, GRAPHIC_RED],
     grid: BORDER_RED,

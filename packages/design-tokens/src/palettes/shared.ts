@@ -1,4 +1,4 @@
-import type { MediaColors, Palette, SkyColors } from '../palette.ts';
+import type { MediaColors, SkyColors } from '../palette.ts';
 
 export const skyColors: SkyColors = {
   background: '#0A1326',
@@ -27,14 +27,3 @@ export const mediaColors: MediaColors = {
   scanFrame: '#3B9FD8',
   scanLine: '#7DD3FC',
 };
-
-export function createEventColors(tones: Palette['tones']): Palette['event'] {
-  return {
-    meteor: tones.accent,
-    fireball: tones.danger,
-    aurora: tones.good,
-    lightning: tones.warning,
-    satellite: tones.violet,
-    aircraft: tones.neutral,
-  };
-}

@@ -6,6 +6,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Stack } from '../../components/Stack.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useTheme } from '../../theme/useTheme.ts';
+import { EVENT_TONES } from '../events/event-appearance.ts';
 import { getAxisFraction } from './time-axis.ts';
 
 const MARKER_SIZE = 8;
@@ -21,7 +22,7 @@ interface EventMarkersProps {
 }
 
 function Marker({ type, style }: { type: EventType; style?: StyleProp<ViewStyle> }): ReactNode {
-  const backgroundColor = useTheme().colors.event[type].foreground;
+  const backgroundColor = useTheme().colors.tones[EVENT_TONES[type]].foreground;
   return <View style={[styles.marker, MARKER_SHAPES[type], { backgroundColor }, style]} />;
 }
 
