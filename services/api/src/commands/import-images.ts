@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { systemClock } from '@nightdome/contracts';
 import { and, count, eq } from 'drizzle-orm';
 import { parseStorageConfig } from '../config.ts';
-import type { ServerContext } from '../context.ts';
+import type { StorageContext } from '../context.ts';
 import { assertDatabaseExists, openDatabase } from '../database/open-database.ts';
 import { acquireRunnerLock } from '../jobs/runner-lock.ts';
 import { findActiveCamera } from '../modules/cameras/camera-queries.ts';
@@ -23,30 +23,30 @@ const MAX_PENDING_IMAGE_COUNT = 500;
 const BACKLOG_CHECK_FRAME_COUNT = 50;
 const BACKLOG_CHECK_INTERVAL_MS = 500;
 
-/** The part of the context that ingestion uses. The command runs no job, so it needs no secret. */
-function openIngestContext(): ServerContext {
+/** The command runs no job, so it needs no secret. */
+function openStorageContext(): StorageContext {
   const config = parseStorageConfig(process.env);
   const { dataDirectory } = config;
   assertDatabaseExists(dataDirectory);
   mkdirSync(getTemporaryDirectory(dataDirectory), { recursive: true });
   const database = openDatabase(dataDirectory);
-  const context = {
+  const context: StorageContext = {
     config,
     database,
     clock: systemClock,
     events: new EventEmitter(),
-  } as ServerContext;
+  };
   context.events.on('frameSkipped', ({ image }) => recordNightImage(context, image));
   return context;
 }
 
-function isServerRunning({ config }: ServerContext): boolean {
+function isServerRunning({ config }: StorageContext): boolean {
   const lock = acquireRunnerLock(config.dataDirectory);
   lock?.close();
   return lock === null;
 }
 
-async function waitForServerBacklog(context: ServerContext, cameraId: string): Promise<void> {
+async function waitForServerBacklog(context: StorageContext, cameraId: string): Promise<void> {
   const query = context.database
     .select({ pendingCount: count() })
     .from(images)
@@ -60,7 +60,7 @@ export async function importImages(
   directory: string,
   { cameraId, timeZone }: { cameraId: string; timeZone?: string },
 ): Promise<ImportResult> {
-  const context = openIngestContext();
+  const context = openStorageContext();
   try {
     const camera = findActiveCamera(context, cameraId);
     if (!camera) throw new Error(`No camera has the id "${cameraId}"`);

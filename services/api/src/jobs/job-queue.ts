@@ -1,5 +1,5 @@
 import { and, count, eq, lte, sql } from 'drizzle-orm';
-import type { ServerContext } from '../context.ts';
+import type { ServerContext, StorageContext } from '../context.ts';
 import { definePreparedQuery } from '../database/prepared-queries.ts';
 import { jobs } from './tables.ts';
 
@@ -61,7 +61,7 @@ const getBacklogQuery = definePreparedQuery((database) =>
 
 /** Call it inside the transaction that writes the rows that the job refers to. */
 export function enqueueJob<Payload>(
-  { database, clock, events }: ServerContext,
+  { database, clock, events }: StorageContext,
   { type }: JobDefinition<Payload>,
   payload: Payload,
   { queueKey, deduplicationKey, runAtMs = clock.getTimeMs(), priority = 'normal' }: JobOptions,
@@ -78,7 +78,7 @@ export function enqueueJob<Payload>(
 }
 
 /** Number of due jobs of normal priority, which is that of live frames. */
-export function countBacklogJobs({ database, clock }: ServerContext): number {
+export function countBacklogJobs({ database, clock }: StorageContext): number {
   const [{ jobCount }] = getBacklogQuery(database).all({ nowMs: clock.getTimeMs() });
   return jobCount;
 }

@@ -1,6 +1,6 @@
 import type { TimeInterval } from '@nightdome/astronomy';
 import { ApiError, MINUTE_MS, type TimeSource } from '@nightdome/contracts';
-import type { ServerContext } from '../../context.ts';
+import type { StorageContext } from '../../context.ts';
 
 /** Boards without a clock battery start in 1970, or on the first day of 2000. */
 export const EARLIEST_TIME_MS = Date.UTC(2001, 0);
@@ -15,11 +15,11 @@ export interface CaptureTime {
   window: TimeInterval;
 }
 
-export function isPlausibleTime({ clock }: ServerContext, timeMs: number): boolean {
+export function isPlausibleTime({ clock }: StorageContext, timeMs: number): boolean {
   return timeMs >= EARLIEST_TIME_MS && timeMs <= clock.getTimeMs() + MAX_CLOCK_LEAD_MS;
 }
 
-export function assertPlausibleTime(context: ServerContext, timeMs: number): void {
+export function assertPlausibleTime(context: StorageContext, timeMs: number): void {
   if (isPlausibleTime(context, timeMs)) return;
   throw new ApiError(
     'IMAGE_TIME_INVALID',

@@ -1,6 +1,6 @@
 import type { Image, Page, RouteOutput, Routes } from '@nightdome/contracts';
 import { and, desc, eq, gte, lte, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context.ts';
+import type { ServerContext, StorageContext } from '../../context.ts';
 import { createCursorCondition, createPage } from '../../database/pagination.ts';
 import { definePreparedQuery, defineRowQueries } from '../../database/prepared-queries.ts';
 import { serializeImage } from './serialize-image.ts';
@@ -25,7 +25,7 @@ export function findLatestImage(
   return getLatestImageQuery(database).get({ cameraId });
 }
 
-export function findImage({ database }: ServerContext, imageId: string): ImageRow | undefined {
+export function findImage({ database }: StorageContext, imageId: string): ImageRow | undefined {
   return imageRows.findRow(database, imageId);
 }
 

@@ -4,7 +4,7 @@ import { CIVIL_TWILIGHT_ALTITUDE_DEG, getSunAltitudeDeg } from '@nightdome/astro
 import type { FrameReport, SensorValues } from '@nightdome/contracts';
 import { inspectImage } from '@nightdome/imaging';
 import { and, eq, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context.ts';
+import type { StorageContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
 import { definePreparedQuery } from '../../database/prepared-queries.ts';
 import { enqueueJob } from '../../jobs/job-queue.ts';
@@ -60,7 +60,7 @@ const getSameContentQuery = definePreparedQuery((database) =>
 
 /** The id follows from `identity`, so a retry after a crash overwrites its own orphaned file. */
 function createPlacement(
-  context: ServerContext,
+  context: StorageContext,
   camera: CameraRow,
   identity: string,
   { takenAtMs, timeSource, window }: CaptureTime,
@@ -83,7 +83,7 @@ function createPlacement(
 
 /** Equal bytes mean the same frame, unless one sender gave them two names. */
 function findSameContent(
-  { database }: ServerContext,
+  { database }: StorageContext,
   cameraId: string,
   contentHash: string,
   { senderKey, timeSource }: IncomingImage,
@@ -97,7 +97,7 @@ function findSameContent(
  * writes the row and its job in one transaction. Repeating a call changes nothing.
  */
 export async function ingestImage(
-  context: ServerContext,
+  context: StorageContext,
   camera: CameraRow,
   incoming: IncomingImage,
 ): Promise<IngestResult> {
@@ -158,7 +158,7 @@ export async function ingestImage(
 
 /** Lists a file that `ingestImage` refused among its night's skipped frames. Safe to repeat. */
 export function recordSkippedImage(
-  context: ServerContext,
+  context: StorageContext,
   camera: CameraRow,
   captureTime: CaptureTime,
   skipReason: ImageSkipReason,

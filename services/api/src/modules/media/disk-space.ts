@@ -1,7 +1,7 @@
 import { readdir, rm, stat, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError, MINUTE_MS } from '@nightdome/contracts';
-import type { ServerConfig } from '../../config.ts';
+import type { StorageConfig } from '../../config.ts';
 import { getTemporaryDirectory } from './media-files.ts';
 
 /** A temporary file that has not changed for this long belongs to no running write. */
@@ -43,7 +43,7 @@ async function getFreeDiskMb(directory: string): Promise<number> {
 export async function assertDiskSpace({
   dataDirectory,
   minFreeDiskMb,
-}: ServerConfig): Promise<void> {
+}: StorageConfig): Promise<void> {
   if ((await getFreeDiskMb(dataDirectory)) >= minFreeDiskMb) return;
   await deleteStrayFiles(dataDirectory);
   if ((await getFreeDiskMb(dataDirectory)) >= minFreeDiskMb) return;

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type SkipReason } from '@nightdome/contracts';
 import type { NightProducts, ProductFrameFile } from '@nightdome/imaging';
 import { and, eq } from 'drizzle-orm';
-import type { ServerContext } from '../../context.ts';
+import type { ServerContext, StorageContext } from '../../context.ts';
 import { enqueueJob, type JobDefinition, type JobOptions } from '../../jobs/job-queue.ts';
 import { findActiveCamera } from '../cameras/camera-queries.ts';
 import { getImageKeys } from '../images/image-keys.ts';
@@ -35,7 +35,7 @@ const MAX_DECODES_PER_JOB = 60;
 
 /** Sets the time of the night's one waiting build. Call it inside a transaction. */
 export function scheduleBuild(
-  context: ServerContext,
+  context: StorageContext,
   night: NightRow,
   runAtMs: number,
   priority: JobOptions['priority'] = 'background',

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@nightdome/contracts';
 import { and, eq, gt } from 'drizzle-orm';
-import type { ServerContext } from '../../context.ts';
+import type { StorageContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
 import type { CameraRow } from '../cameras/tables.ts';
 import type { ImageRow } from '../images/tables.ts';
@@ -16,7 +16,7 @@ const MIN_REBUILD_INTERVAL_MS = 15 * SECOND_MS;
 const MIN_PREVIEW_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** Counts a processed or skipped `image` and schedules the build that will include it. */
-export function recordNightImage(context: ServerContext, image: ImageRow): void {
+export function recordNightImage(context: StorageContext, image: ImageRow): void {
   const night = findNight(context, image.nightId);
   if (!night) return;
   const changesProducts = image.isNight && !night.isPurged;
@@ -40,7 +40,7 @@ export function recordNightImage(context: ServerContext, image: ImageRow): void 
 }
 
 /** A night in progress is built only when someone reads it, so unwatched cameras cost nothing. */
-export function requestPreview(context: ServerContext, night: NightRow): NightRow {
+export function requestPreview(context: StorageContext, night: NightRow): NightRow {
   const nowMs = context.clock.getTimeMs();
   const isDue =
     night.isOutdated &&
@@ -53,7 +53,7 @@ export function requestPreview(context: ServerContext, night: NightRow): NightRo
 }
 
 /** Gives the nights that are current at the old or the new location of `camera` the new times. */
-export function relocateCurrentNights(context: ServerContext, camera: CameraRow): void {
+export function relocateCurrentNights(context: StorageContext, camera: CameraRow): void {
   const nowMs = context.clock.getTimeMs();
   const recentNights = context.database
     .select()

@@ -1,7 +1,7 @@
 import { getNightInterval, getTwilightTimes, type TimeInterval } from '@nightdome/astronomy';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import type { ServerContext } from '../../context.ts';
+import type { StorageContext } from '../../context.ts';
 import { runTransaction } from '../../database/open-database.ts';
 import { definePreparedQuery } from '../../database/prepared-queries.ts';
 import { generateId } from '../../security/secrets.ts';
@@ -44,7 +44,7 @@ export function getNightTimes(camera: CameraRow, interval: TimeInterval): NightT
 
 /** The night of `camera` that contains `timeMs`, created on first use. */
 export function ensureNight(
-  { database }: ServerContext,
+  { database }: StorageContext,
   camera: CameraRow,
   timeMs: number,
 ): NightRow {

@@ -1,6 +1,6 @@
 import type { TimeInterval } from '@nightdome/astronomy';
 import { and, eq } from 'drizzle-orm';
-import type { ServerContext } from '../../context.ts';
+import type { StorageContext } from '../../context.ts';
 import { defineRowQueries } from '../../database/prepared-queries.ts';
 import { images } from '../images/tables.ts';
 import { type NightDetailRow, nightDetails, type NightRow, nights } from './tables.ts';
@@ -8,26 +8,26 @@ import { type NightDetailRow, nightDetails, type NightRow, nights } from './tabl
 const nightRows = defineRowQueries(nights, nights.id);
 const detailRows = defineRowQueries(nightDetails, nightDetails.nightId);
 
-export function findNight({ database }: ServerContext, nightId: string): NightRow | undefined {
+export function findNight({ database }: StorageContext, nightId: string): NightRow | undefined {
   return nightRows.findRow(database, nightId);
 }
 
 export function findNightDetails(
-  { database }: ServerContext,
+  { database }: StorageContext,
   nightId: string,
 ): NightDetailRow | undefined {
   return detailRows.findRow(database, nightId);
 }
 
 export function updateNight(
-  { database }: ServerContext,
+  { database }: StorageContext,
   nightId: string,
   changes: Partial<NightRow>,
 ): NightRow {
   return nightRows.updateRow(database, nightId, changes);
 }
 
-export function hasPendingImages({ database }: ServerContext, night: NightRow): boolean {
+export function hasPendingImages({ database }: StorageContext, night: NightRow): boolean {
   const pendingImage = database
     .select({ id: images.id })
     .from(images)
@@ -47,6 +47,6 @@ export function getProductInterval(night: NightRow): TimeInterval {
   return { startMs: night.duskMs ?? night.startMs, endMs: night.dawnMs ?? night.endMs };
 }
 
-export function isNightInProgress({ clock }: ServerContext, night: NightRow): boolean {
+export function isNightInProgress({ clock }: StorageContext, night: NightRow): boolean {
   return clock.getTimeMs() < getProductInterval(night).endMs;
 }

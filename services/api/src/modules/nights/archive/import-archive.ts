@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError, type ErrorCode } from '@nightdome/contracts';
-import type { ServerContext } from '../../../context.ts';
+import type { StorageContext } from '../../../context.ts';
 import type { CameraRow } from '../../cameras/tables.ts';
 import { isPlausibleTime } from '../../images/capture-time.ts';
 import { ingestImage, recordSkippedImage } from '../../images/ingest-image.ts';
@@ -24,7 +24,7 @@ export interface ImportResult {
 }
 
 async function importFrame(
-  context: ServerContext,
+  context: StorageContext,
   camera: CameraRow,
   frame: ArchiveFrame,
 ): Promise<'imported' | 'duplicate' | SkippedFile['reason']> {
@@ -53,7 +53,7 @@ async function importFrame(
 
 /** Ingests `archive` night by night. `afterFrame` is awaited, so it can slow the import down. */
 export async function importArchive(
-  context: ServerContext,
+  context: StorageContext,
   camera: CameraRow,
   archive: Archive,
   afterFrame: (doneCount: number, totalCount: number) => void | Promise<void>,
