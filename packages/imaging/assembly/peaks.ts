@@ -47,7 +47,7 @@ function measureRoughness(
   return <f32>sum / <f32>count;
 }
 
-function getPairMaximum(pointer: usize, offset: usize): v128 {
+export function getPairMaximum(pointer: usize, offset: usize): v128 {
   return i16x8.max_u(v128.load(pointer - offset), v128.load(pointer + offset));
 }
 

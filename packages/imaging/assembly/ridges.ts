@@ -1,5 +1,7 @@
 // Finds thin bright lines in a smoothed 16-bit plane. Pointers and strides are byte offsets.
 
+import { getPairMaximum } from './peaks';
+
 export { smoothPlane } from './peaks';
 
 /** Distance from a pixel to its flanks along an axis, and along each axis of a diagonal. */
@@ -13,10 +15,6 @@ const GAIN_FRACTION_BITS = 12;
 
 function averagePair(pointer: usize, offset: usize): v128 {
   return i16x8.avgr_u(v128.load(pointer - offset), v128.load(pointer + offset));
-}
-
-function getPairMaximum(pointer: usize, offset: usize): v128 {
-  return i16x8.max_u(v128.load(pointer - offset), v128.load(pointer + offset));
 }
 
 /** σ of the noise and fine texture of a tile, from each pixel's deviation from its four flanks. */

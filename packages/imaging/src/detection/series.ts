@@ -23,34 +23,3 @@ export function applyMedianFilter(values: readonly number[], radius: number): nu
     return window[radius];
   });
 }
-
-function applyExtremumFilter(values: readonly number[], radius: number, sign: number): number[] {
-  return values.map((value, center) => {
-    let extremum = sign * value;
-    const end = Math.min(values.length - 1, center + radius);
-    for (let index = Math.max(0, center - radius); index <= end; index++) {
-      extremum = Math.max(extremum, sign * values[index]);
-    }
-    return sign * extremum;
-  });
-}
-
-/** Running minimum over 2 · `radius` + 1 values. */
-export function erodeSeries(values: readonly number[], radius: number): number[] {
-  return applyExtremumFilter(values, radius, -1);
-}
-
-/** Running maximum over 2 · `radius` + 1 values. */
-export function dilateSeries(values: readonly number[], radius: number): number[] {
-  return applyExtremumFilter(values, radius, 1);
-}
-
-/** Running mean over 2 · `radius` + 1 values. */
-export function applyMeanFilter(values: readonly number[], radius: number): number[] {
-  return values.map((_value, center) => {
-    let sum = 0;
-    for (let index = center - radius; index <= center + radius; index++)
-      sum += values[Math.min(values.length - 1, Math.max(0, index))];
-    return sum / (2 * radius + 1);
-  });
-}

@@ -9,9 +9,10 @@ const PADDING_BYTES = 64;
 
 const memory = new WebAssembly.Memory({ initial: 1 });
 
-export function instantiateKernel<Exports>(wasmBase64: string): Exports {
+/** A kernel that keeps data between calls brings its own `kernelMemory`. */
+export function instantiateKernel<Exports>(wasmBase64: string, kernelMemory = memory): Exports {
   const module = new WebAssembly.Module(Buffer.from(wasmBase64, 'base64'));
-  return new WebAssembly.Instance(module, { env: { memory } }).exports as Exports;
+  return new WebAssembly.Instance(module, { env: { memory: kernelMemory } }).exports as Exports;
 }
 
 /** Returns one region of each size. The next call invalidates them. */

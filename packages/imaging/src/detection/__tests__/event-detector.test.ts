@@ -166,6 +166,34 @@ describe('streaks in long exposures', () => {
     ]);
   });
 
+  it.each([-9, -11, -13])(
+    'reports a short fireball of magnitude %i as a meteor',
+    async (peakMagnitude) => {
+      const fireball = createMeteor({
+        from: createDirection(200, 60),
+        to: createDirection(208, 52),
+        startMs: SECOND_FRAME_MS + 5000,
+        durationMs: 2000,
+        peakMagnitude,
+      });
+      expect(await listTypes(renderFrames(3, [fireball]))).toEqual(['meteor']);
+    },
+  );
+
+  it.each([6, 11, 17, 50])(
+    'sees no strobe in a saturated meteor that crosses %i rows',
+    async (rowCount) => {
+      const inputs = renderFrames(1, []);
+      injectStreak(inputs[0].frame, {
+        start: { x: 200, y: 200 },
+        end: { x: 260, y: 200 + rowCount },
+        fwhmPx: 2,
+        getAmplitude: (fraction) => 900 * Math.sin(Math.PI * fraction),
+      });
+      expect(await listTypes(inputs)).toEqual(['meteor']);
+    },
+  );
+
   it('ignores a tapered line that stays in place', async () => {
     const inputs = renderFrames(3, []);
     const getAmplitude = (fraction: number) => 60 * Math.sin(Math.PI * fraction);
@@ -322,6 +350,15 @@ describe('lightning', () => {
     expect(reports).toMatchObject([
       { detection: { type: 'lightning', startAt: new Date(SECOND_FRAME_MS + 4000).toISOString() } },
     ]);
+  });
+
+  it.each([20, 110, 200, 290])('takes a bolt at azimuth %i° for no streak', async (azimuthDeg) => {
+    const bolt = createLightning({
+      startMs: SECOND_FRAME_MS + 4000 + azimuthDeg,
+      direction: createDirection(azimuthDeg, 30),
+      hasBolt: true,
+    });
+    expect(await listTypes(renderFrames(3, [bolt]))).toEqual(['lightning']);
   });
 
   it('ignores a lamp', async () => {

@@ -45,6 +45,21 @@ export function getCurvePositionPx({ origin, axis }: Curve, { x, y }: PixelPoint
   return (x - origin.x) * axis.x + (y - origin.y) * axis.y;
 }
 
+function getNormalOffsetPx({ origin, axis }: Curve, { x, y }: PixelPoint): number {
+  return (y - origin.y) * axis.x - (x - origin.x) * axis.y;
+}
+
+/** Distances of `point` from the middle of `curve`, along and across its axis. */
+export function getAxisOffsets(
+  curve: Curve,
+  point: PixelPoint,
+): { alongPx: number; acrossPx: number } {
+  return {
+    alongPx: Math.abs(getCurvePositionPx(curve, point) - (curve.startPx + curve.endPx) / 2),
+    acrossPx: Math.abs(getNormalOffsetPx(curve, point)),
+  };
+}
+
 export function getCurveLengthPx({ startPx, endPx }: Curve): number {
   return endPx - startPx;
 }
@@ -76,12 +91,11 @@ export function fitCurve(points: readonly WeightedPoint[], degree: number): Curv
     angleRad: Math.atan2(last.y - first.y, last.x - first.x),
     halfLengthPx,
   });
-  const { origin, axis } = curve;
   const powerSums = new Float64Array(2 * degree + 1);
   const offsetSums = new Float64Array(degree + 1);
   for (const point of points) {
     const position = getCurvePositionPx(curve, point) / halfLengthPx;
-    const offsetPx = (point.y - origin.y) * axis.x - (point.x - origin.x) * axis.y;
+    const offsetPx = getNormalOffsetPx(curve, point);
     for (let power = 0, term = point.weight; power <= 2 * degree; power++, term *= position) {
       powerSums[power] += term;
       if (power <= degree) offsetSums[power] += term * offsetPx;

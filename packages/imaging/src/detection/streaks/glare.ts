@@ -1,7 +1,7 @@
 import type { PixelPoint } from '@nightdome/contracts';
 import type { FrameContext } from '../../analysis/frame-context.ts';
 import { convertFrameToPlanePx } from '../../luminance/luminance-plane.ts';
-import { getCurveLengthPx, getCurvePoint, getCurvePositionPx } from './curve.ts';
+import { getAxisOffsets, getCurveLengthPx } from './curve.ts';
 import type { Streak } from './measure-streak.ts';
 import type { StreakScene } from './streak-scene.ts';
 
@@ -54,23 +54,10 @@ function listGlareSources({
   return [...moonSources, ...areas];
 }
 
-/** Distances of `source` from the middle of the streak, along and across its axis. */
-function getSourceOffset(
-  { curve }: Streak,
-  source: PixelPoint,
-): { alongPx: number; acrossPx: number } {
-  const positionPx = getCurvePositionPx(curve, source);
-  const nearest = getCurvePoint({ ...curve, coefficients: [] }, positionPx);
-  return {
-    alongPx: Math.abs(positionPx - (curve.startPx + curve.endPx) / 2),
-    acrossPx: Math.hypot(nearest.x - source.x, nearest.y - source.y),
-  };
-}
-
 export function isGlareSpike(streak: Streak, scene: StreakScene): boolean {
   const lengthPx = getCurveLengthPx(streak.curve);
   return listGlareSources(scene).some((source) => {
-    const { alongPx, acrossPx } = getSourceOffset(streak, source);
+    const { alongPx, acrossPx } = getAxisOffsets(streak.curve, source);
     return (
       acrossPx < MAX_SPIKE_MISS_RADII * source.majorRadiusPx + streak.saturatedWidthPx / 2 &&
       alongPx - lengthPx / 2 < MAX_SPIKE_START_RADII * source.majorRadiusPx &&
@@ -84,7 +71,7 @@ export function isDomeGlint(streak: Streak, scene: StreakScene): boolean {
   if (streak.lengthDeg > MAX_GLINT_LENGTH_DEG) return false;
   if (scene.context.moon !== null && !isMoonBright(scene.context)) return false;
   return listGlareSources(scene).some((source) => {
-    const { alongPx, acrossPx } = getSourceOffset(streak, source);
+    const { alongPx, acrossPx } = getAxisOffsets(streak.curve, source);
     const distancePx = Math.hypot(alongPx, acrossPx);
     return (
       distancePx < MAX_GLINT_DISTANCE_DEG * scene.geometry.planePxPerDeg &&

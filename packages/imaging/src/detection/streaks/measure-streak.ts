@@ -5,12 +5,11 @@ import {
   type Vector3,
 } from '@nightdome/astronomy';
 import { pairs, sum } from 'd3-array';
+import type { LineProbabilities } from '../line-classifier/classify-line.ts';
 import { applyMedianFilter, getMedian, getQuantile } from '../series.ts';
 import { type CrossSection, getFlankLevel, measureCrossSections } from './cross-section.ts';
 import { type Curve, getCurveLengthPx, listCurvePoints } from './curve.ts';
 import type { StreakScene } from './streak-scene.ts';
-import type { TaperFit } from './taper.ts';
-import type { TrailModel } from './trail-model.ts';
 
 /** The light curve continues this far beyond the traced ends, to show how the streak ends. */
 const MIN_MARGIN_PX = 6;
@@ -27,9 +26,13 @@ const END_BLUR_FRACTION = 0.35;
 const END_STAR_FRACTION = 0.07;
 const END_STAR_DISTANCE_PX = 12;
 
-export interface Streak {
+export interface Line {
   /** Centre line, from end to end. */
   curve: Curve;
+  probabilities: LineProbabilities;
+}
+
+export interface Streak extends Line {
   /** Apparent directions at even steps along `curve`. */
   directions: Vector3[];
   lengthDeg: number;
@@ -37,36 +40,16 @@ export interface Streak {
   maxAltitudeDeg: number;
   /** One for each pixel along the curve, with a margin beyond each end. */
   sections: CrossSection[];
-  /** Brightness above the background at each section; it grows with the width when saturated. */
-  lightCurve: number[];
-  /** `lightCurve` without stars and strobes. */
-  envelope: number[];
-  /** Maximum of `envelope`. */
-  peak: number;
-  /** σ of `lightCurve`, measured beside the streak so that it cannot raise its own threshold. */
+  /** Peak brightness above the sky, without stars and strobes, divided by that of the sky. */
+  contrast: number;
+  /** σ of the light curve, measured beside the streak so that it cannot raise its own threshold. */
   noise: number;
   /** Signal-to-noise ratio of the whole streak. */
   totalSigma: number;
-  /** The sections where `envelope` is above a third of `peak`. */
+  /** The sections with over a third of the peak brightness. */
   brightSections: CrossSection[];
-  /** Flux divided by central brightness, about the FWHM. */
-  widthPx: number;
-  /** Length of the bright part in units of the width. */
-  elongation: number;
   /** Width of the saturated core where it is widest, apart from short flares. */
   saturatedWidthPx: number;
-}
-
-export interface ModeledStreak extends Streak {
-  /** Null unless the model fits well enough to rule out stars and cloud. */
-  cleanTrail: TrailModel | null;
-  /** The model fits worse than it would fit a real trail of this length and brightness. */
-  hasPoorFit: boolean;
-}
-
-/** A streak that has passed the cheap tests, with the costly fit of its light curve. */
-export interface FittedStreak extends ModeledStreak {
-  taper: TaperFit;
 }
 
 export function measureFlankNoise(sections: readonly CrossSection[]): number {
@@ -81,6 +64,7 @@ export function measureFlankNoise(sections: readonly CrossSection[]): number {
   return NOISE_PER_FLANK_DIFFERENCE * getMedian(differences);
 }
 
+/** Brightness above the background at each section; it grows with the width when saturated. */
 export function measureLightCurve(
   sections: readonly CrossSection[],
   starWidthPx: number,
@@ -124,7 +108,10 @@ function trimCurve(
   return { ...curve, startPx, endPx: Math.max(startPx + 1, endPx) };
 }
 
-export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
+export function measureStreak(
+  scene: StreakScene,
+  { curve: tracedCurve, probabilities }: Line,
+): Streak {
   const { plane, geometry, starWidthPx, minNoise } = scene;
   const marginPx = Math.round(
     Math.max(MIN_MARGIN_PX, MARGIN_FRACTION * getCurveLengthPx(tracedCurve)),
@@ -147,28 +134,20 @@ export function measureStreak(scene: StreakScene, tracedCurve: Curve): Streak {
   const directions = listCurvePoints(curve, DIRECTION_COUNT).map((point) =>
     geometry.getDirection(geometry.convertPlaneToFrame(point)),
   );
-  const widthPx = getMedian(
-    brightSections.map(
-      (section) => section.flux / Math.max(1, section.centerLevel - getFlankLevel(section)),
-    ),
-  );
   const altitudesDeg = directions.map((direction) => convertEnuToHorizontal(direction).altitudeDeg);
 
   return {
     curve,
+    probabilities,
     directions,
     lengthDeg: sum(pairs(directions, getSeparationDeg)),
     minAltitudeDeg: Math.min(...altitudesDeg),
     maxAltitudeDeg: Math.max(...altitudesDeg),
     sections,
-    lightCurve,
-    envelope,
-    peak,
+    contrast: peak / Math.max(minNoise, ...brightSections.map(getFlankLevel)),
     noise,
     totalSigma: Math.hypot(...tracedEnvelope.filter((value) => value > 0)) / noise,
     brightSections,
-    widthPx,
-    elongation: brightSections.length / Math.max(widthPx, starWidthPx),
     saturatedWidthPx: getQuantile(
       brightSections.map((section) => section.saturatedWidthPx),
       0.75,

@@ -7,14 +7,15 @@ import {
 import type { Detection, PixelPoint, TrackPoint } from '@nightdome/contracts';
 import { getCropBox } from '../crop.ts';
 import { createDetection, getFrameInterval, getSubframeInterval } from '../detection-record.ts';
-import { classifyStreak, isTapered, type StreakClass } from './classify-streak.ts';
+import { classifyStreak, type StreakClass } from './classify-streak.ts';
 import { getCurvePoint, listCurvePoints, listCurvePositions } from './curve.ts';
 import { findStreaks } from './find-streaks.ts';
 import { estimateMagnitude } from './magnitude.ts';
-import type { FittedStreak } from './measure-streak.ts';
+import type { Streak } from './measure-streak.ts';
 import type { RidgeMap } from './ridge-map.ts';
 import type { StreakScene } from './streak-scene.ts';
 import { measureSubframeTiming, type SubframeTiming } from './subframe-timing.ts';
+import { isTapered } from './taper.ts';
 
 const UNTIMED_POINT_COUNT = 16;
 /** Keeps the track of a meteor that spans two stacks within `MAX_TRACK_POINT_COUNT`. */
@@ -45,7 +46,7 @@ export interface StreakObservation {
 /** Points in the order of motion. Only those at a subframe boundary have a time. */
 function createTrack(
   { context, geometry }: StreakScene,
-  { curve }: FittedStreak,
+  { curve }: Streak,
   timing: SubframeTiming | null,
   startMs: number,
 ): TrackPoint[] {
@@ -71,7 +72,7 @@ function createTrack(
 
 function createObservation(
   scene: StreakScene,
-  streak: FittedStreak,
+  streak: Streak,
   streakClass: StreakClass,
   timing: SubframeTiming | null,
 ): StreakObservation {
@@ -92,7 +93,7 @@ function createObservation(
       magnitude: estimateMagnitude(scene, streak, streakClass, timing),
     },
     isCertainMeteor: streakClass.isCertainMeteor,
-    isTapered: isTapered(streak.taper),
+    isTapered: isTapered(scene, streak),
     isSaturatedMeteor: streakClass.type === 'meteor' && streak.saturatedWidthPx > 0,
     planePoints,
     directions: timing?.isReversed ? streak.directions.toReversed() : streak.directions,

@@ -1,7 +1,7 @@
 import type { PixelPoint } from '@nightdome/contracts';
 import { isSkyPixel } from '../../sky-mask/sky-mask.ts';
 import { listCurvePoints } from './curve.ts';
-import type { Streak } from './measure-streak.ts';
+import type { Line } from './measure-streak.ts';
 import type { StreakScene } from './streak-scene.ts';
 
 /** Lower down, the rim of the lens, traffic and distant lamps form lines. */
@@ -22,7 +22,7 @@ export function isOpenSky(
 }
 
 export function isOutsideSky(
-  { curve }: Streak,
+  { curve }: Line,
   scene: StreakScene,
   minAltitudeDeg = MIN_ALTITUDE_DEG,
 ): boolean {

@@ -13,7 +13,7 @@ const ORIENTATION_COUNT = 12;
 /** Sample positions on each half of the line segment, which is too long to fit inside a star. */
 const SEGMENT_OFFSETS_PX = [1.4, 2.8, 4.2];
 const MIN_RIDGE_SIGMA = 2;
-const MIN_SEED_SIGMA = 2.25;
+const MIN_SEED_SIGMA = 2;
 const MAX_SEED_COUNT = 16_384;
 const SEED_FIELD_COUNT = 3;
 /** A static ridge keeps at least this share of its strength over this share of its length. */

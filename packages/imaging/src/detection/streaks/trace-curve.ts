@@ -1,5 +1,5 @@
 import { bisect } from 'd3-array';
-import { getMedian } from '../series.ts';
+import { applyMedianFilter, getMedian } from '../series.ts';
 import { getFlankLevel, measureCrossSections, samplePlane } from './cross-section.ts';
 import {
   createSeedCurve,
@@ -11,7 +11,7 @@ import {
 } from './curve.ts';
 import { getRidgeSigma, type StreakSeed } from './ridge-map.ts';
 import { SATURATION_LEVEL } from './saturated-areas.ts';
-import type { StreakScene } from './streak-scene.ts';
+import type { StreakImage } from './streak-image.ts';
 
 /** A fisheye bends a great circle, so the polynomial gains a degree at each of these lengths. */
 const DEGREE_STEPS_DEG = [8, 35, 65];
@@ -26,9 +26,15 @@ const SUPPORT_SIGMA = 1.5;
 /** Limits the support of one pixel, so that a bright star cannot bridge a long gap. */
 const MAX_SUPPORT_SIGMA = 2.7;
 const MAX_SUPPORT_DEFICIT = 12;
+/** A star beside the line loses support by the difference in ridge strength this far to each side. */
+const SIDE_OFFSET_PX = 2;
+const ASYMMETRY_PENALTY = 0.25;
+/** A star spans at most this many centroids, and exceeds the line around it by this factor. */
+const STAR_CENTROID_COUNT = 3;
+const MIN_STAR_RATIO = 1.3;
 
-/** Centroids along `curve`. Weights are capped at the median brightness to disregard stars. */
-export function measureCentroids({ plane }: StreakScene, curve: Curve): WeightedPoint[] {
+/** Centroids along `curve`. Those that are faint, far off the curve or on a star weigh less. */
+export function measureCentroids({ plane }: StreakImage, curve: Curve): WeightedPoint[] {
   const lengthPx = getCurveLengthPx(curve);
   const stepPx = lengthPx / Math.min(MAX_CENTROID_COUNT, Math.ceil(lengthPx / 1.5));
   const sections = measureCrossSections(plane, curve, 0, stepPx);
@@ -36,15 +42,17 @@ export function measureCentroids({ plane }: StreakScene, curve: Curve): Weighted
     Math.max(1, section.coreLevel - getFlankLevel(section)),
   );
   const medianAmplitude = getMedian(amplitudes);
+  const envelope = applyMedianFilter([1, ...amplitudes, 1], STAR_CENTROID_COUNT).slice(1);
   return sections.map(({ positionPx, centroidPx }, index) => {
     const { x, y } = getCurvePoint(curve, positionPx, centroidPx);
-    const weight = Math.min(1, amplitudes[index] / medianAmplitude) ** 2 / (1 + centroidPx ** 2);
-    return { x, y, weight };
+    const brightness = Math.min(1, Math.min(amplitudes[index], envelope[index]) / medianAmplitude);
+    const lineShare = Math.min(1, (MIN_STAR_RATIO * envelope[index]) / amplitudes[index]);
+    return { x, y, weight: ((brightness * lineShare) / (1 + centroidPx ** 2)) ** 2 };
   });
 }
 
 export function fitCenterLine(
-  { geometry }: StreakScene,
+  { geometry }: StreakImage,
   centroids: readonly WeightedPoint[],
 ): Curve {
   const [first, last] = [centroids[0], centroids[centroids.length - 1]];
@@ -55,20 +63,27 @@ export function fitCenterLine(
 
 /** The distance beyond `fromPx` at which the cumulative support for the curve peaks. */
 function measureExtensionPx(
-  { plane, ridges }: StreakScene,
+  { plane, ridges }: StreakImage,
   curve: Curve,
   fromPx: number,
   sign: number,
 ): number {
   const reachPx = Math.max(MIN_REACH_PX, REACH_FRACTION * getCurveLengthPx(curve));
+  const sideX = -SIDE_OFFSET_PX * curve.axis.y;
+  const sideY = SIDE_OFFSET_PX * curve.axis.x;
   let support = 0;
   let bestSupport = 0;
   let bestDistancePx = 0;
   for (let distancePx = 1; distancePx <= reachPx; distancePx++) {
     const { x, y } = getCurvePoint(curve, fromPx + sign * distancePx);
     if (x < 0 || y < 0 || x > plane.width - 1 || y > plane.height - 1) break;
+    const asymmetry = Math.abs(
+      getRidgeSigma(ridges, x + sideX, y + sideY) - getRidgeSigma(ridges, x - sideX, y - sideY),
+    );
     const sigma =
-      samplePlane(plane, x, y) >= SATURATION_LEVEL ? Infinity : getRidgeSigma(ridges, x, y);
+      samplePlane(plane, x, y) >= SATURATION_LEVEL
+        ? Infinity
+        : Math.max(0, getRidgeSigma(ridges, x, y) - ASYMMETRY_PENALTY * asymmetry);
     support += Math.min(sigma, MAX_SUPPORT_SIGMA) - SUPPORT_SIGMA;
     if (support < bestSupport - MAX_SUPPORT_DEFICIT) break;
     if (support <= bestSupport) continue;
@@ -79,15 +94,15 @@ function measureExtensionPx(
 }
 
 /** Follows the ridge through `seed` in both directions, alternating extension and refitting. */
-export function traceCurve(scene: StreakScene, seed: StreakSeed): Curve {
-  let curve = fitCenterLine(scene, measureCentroids(scene, createSeedCurve(seed)));
+export function traceCurve(image: StreakImage, seed: StreakSeed): Curve {
+  let curve = fitCenterLine(image, measureCentroids(image, createSeedCurve(seed)));
   for (let step = 0; step < MAX_GROWTH_STEP_COUNT; step++) {
-    const backwardPx = measureExtensionPx(scene, curve, curve.startPx, -1);
-    const forwardPx = measureExtensionPx(scene, curve, curve.endPx, 1);
+    const backwardPx = measureExtensionPx(image, curve, curve.startPx, -1);
+    const forwardPx = measureExtensionPx(image, curve, curve.endPx, 1);
     curve.startPx -= backwardPx;
     curve.endPx += forwardPx;
+    curve = fitCenterLine(image, measureCentroids(image, curve));
     if (backwardPx + forwardPx <= 2) break;
-    curve = fitCenterLine(scene, measureCentroids(scene, curve));
   }
   return curve;
 }
