@@ -44,7 +44,8 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     isOpenSky(scene, seed) &&
     !isStatic(listCurvePoints(createSeedCurve(seed), SEED_SAMPLE_COUNT));
   const lines: Line[] = [];
-  const newLines = previousRidges && lines;
+  const isTrail = (streak: Streak, nearbyLines: readonly Line[]): boolean =>
+    getTrailOdds(scene, streak, { nearbyLines, newLines: previousRidges && lines }) >= 1;
   const candidates: Streak[] = [];
   for (const curve of traceLines(scene, isEligible)) {
     if (covered.getCoverage(curve) > MAX_SHARED_FRACTION || isStatic(listCurvePoints(curve)))
@@ -53,20 +54,13 @@ export function findStreaks(scene: StreakScene, previousRidges: RidgeMap | null)
     lines.push(line);
     if (!mayBeTrail(line.probabilities) || isOutsideSky(line, scene)) continue;
     const streak = measureStreak(scene, line);
-    if (
-      getTrailOdds(scene, streak, { nearbyLines: [], newLines }) < 1 ||
-      isGlareSpike(streak, scene)
-    )
-      continue;
+    // The lines that follow can only lower the odds, which are tested again below.
+    if (!isTrail(streak, []) || isGlareSpike(streak, scene)) continue;
     covered.addStreak(streak);
     if (candidates.push(streak) === MAX_STREAK_COUNT) break;
   }
-  const trails = candidates.filter(
-    (streak) =>
-      getTrailOdds(scene, streak, {
-        nearbyLines: listNearbyLines(scene, streak, lines),
-        newLines,
-      }) >= 1,
+  const trails = candidates.filter((streak) =>
+    isTrail(streak, listNearbyLines(scene, streak, lines)),
   );
   const isMotionKnown = previousRidges !== null || scene.stack !== null;
   return joinFragments(scene, trails).filter(
